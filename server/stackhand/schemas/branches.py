@@ -1,0 +1,7 @@
+from stackhand.schemas.base import Schema
+
+
+class Branch(Schema):
+    id: str
+    name: str
+    shelving_locations: list[str]

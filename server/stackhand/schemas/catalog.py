@@ -1,0 +1,35 @@
+from stackhand.schemas.base import Schema
+from stackhand.schemas.items import Item, ItemFormat
+
+MAX_QUERY_LENGTH = 1000
+
+
+class BranchAvailability(Schema):
+    branch_id: str
+    available_count: int
+    total_count: int
+
+
+class CatalogRecord(Schema):
+    id: str
+    title: str
+    author: str
+    call_number: str
+    format: ItemFormat
+    publication_year: int | None
+    availability: list[BranchAvailability]
+
+
+class CatalogRecordDetail(CatalogRecord):
+    isbn: str | None
+    publisher: str | None
+    items: list[Item]
+
+
+class CatalogPage(Schema):
+    records: list[CatalogRecord]
+    next_cursor: str | None
+    total_count: int
+    """Record count of all pages."""
+    truncated: bool
+    """True if more than `totalCount` records match; a longer query reaches them."""
