@@ -52,6 +52,7 @@ const nativeModuleImports = {
 const HERMES_MESSAGE = 'React Native does not provide this API on Hermes.';
 const UNSUPPORTED_GLOBALS = [
   'Buffer',
+  'TextDecoder',
   'crypto',
   'document',
   'localStorage',
