@@ -21,7 +21,11 @@ _MONTH_AFTER_YEAR = (
 _LABEL = r"(?:(?P<volume>v|vol|volume)|(?P<copy>c|cop|copy))[.\s]*(?=\d)"
 
 _NATURAL_TOKEN = re.compile(
-    rf"{_MONTH_AFTER_YEAR}|(?<=.){_LABEL}|(?P<number>{INTEGER}(?:\.\d+)?)|(?P<word>{WORD})"
+    rf"""{_MONTH_AFTER_YEAR}
+    | (?<=.) (?![vc][\s\d]) {_LABEL}  # "box c 3" is not a copy
+    | (?P<number>{INTEGER}(?:\.\d+)?)
+    | (?P<word>{WORD})""",
+    re.VERBOSE,
 )
 _CUTTER_TOKEN = re.compile(
     rf"""{_MONTH_AFTER_YEAR}
