@@ -50,3 +50,9 @@ def extract_isbn_terms(text: str) -> list[str]:
 
 def build_format_term(item_format: str) -> str:
     return f"format:{item_format}"
+
+
+def list_query_terms(query: str) -> list[str]:
+    """Return the search terms that a record must have: those of an ISBN, else of every token."""
+    isbn_terms = extract_isbn_terms(query) or extract_isbn_terms(query.replace(" ", ""))
+    return isbn_terms or sorted({token[:MAX_PREFIX_LENGTH] for token in tokenize_text(query)})

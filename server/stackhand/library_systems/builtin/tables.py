@@ -15,6 +15,13 @@ from stackhand.schemas.items import ItemFormat, ItemStatus
 # The "C" collation compares by code point, and lets a B-tree serve prefix ranges.
 CODE_POINT_TEXT = Text(collation="C")
 
+# Predicates of partial indexes. A query uses such an index only if it repeats the predicate with
+# literal values.
+IS_RELOCATED_ITEM = text("temporary_location <> permanent_location")
+IS_OPEN_LOAN = text("returned_at IS NULL")
+IS_OPEN_HOLD = text("state = 'open'")
+IS_OPEN_OR_CANCELLED_HOLD = text("state IN ('open', 'cancelled')")
+
 
 class HoldState(StrEnum):
     OPEN = "open"
@@ -105,7 +112,7 @@ class ItemRow(SQLModel, table=True):
             "permanent_location",
             "normalized_call_number",
             "barcode",
-            postgresql_where=text("temporary_location <> permanent_location"),
+            postgresql_where=IS_RELOCATED_ITEM,
         ),
         Index("ix_item_search_call_number", "search_call_number", "institution_id", "format"),
     )
@@ -144,13 +151,8 @@ class PatronRow(SQLModel, table=True):
 class LoanRow(SQLModel, table=True):
     __tablename__ = "loan"
     __table_args__ = (
-        Index(
-            "uq_loan_open_item",
-            "item_id",
-            unique=True,
-            postgresql_where=text("returned_at IS NULL"),
-        ),
-        Index("ix_loan_open_patron", "patron_id", postgresql_where=text("returned_at IS NULL")),
+        Index("uq_loan_open_item", "item_id", unique=True, postgresql_where=IS_OPEN_LOAN),
+        Index("ix_loan_open_patron", "patron_id", postgresql_where=IS_OPEN_LOAN),
     )
 
     id: int = Field(default=None, primary_key=True)
@@ -172,13 +174,9 @@ class HoldRow(SQLModel, table=True):
             "item_id",
             "patron_id",
             unique=True,
-            postgresql_where=text("state = 'open'"),
+            postgresql_where=IS_OPEN_HOLD,
         ),
-        Index(
-            "ix_hold_to_pull",
-            "institution_id",
-            postgresql_where=text("state IN ('open', 'cancelled')"),
-        ),
+        Index("ix_hold_to_pull", "institution_id", postgresql_where=IS_OPEN_OR_CANCELLED_HOLD),
     )
 
     id: int = Field(default=None, primary_key=True)

@@ -1,0 +1,113 @@
+"""Placing and cancelling holds, and the holds that staff pull from the shelves."""
+
+from typing import Any
+
+from sqlalchemy import Row, String, and_, bindparam, cast, or_, select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import col
+
+from stackhand.errors import DuplicateHoldError, HoldClosedError, HoldNotFoundError
+from stackhand.library_systems.builtin.branches import resolve_branch_id
+from stackhand.library_systems.builtin.item_locks import lock_item
+from stackhand.library_systems.builtin.items import ITEM_COLUMNS, OLDEST_OPEN_HOLD_ID
+from stackhand.library_systems.builtin.patrons import load_patron
+from stackhand.library_systems.builtin.scope import INSTITUTION_ID, InstitutionScope, parse_row_id
+from stackhand.library_systems.builtin.tables import (
+    IS_OPEN_OR_CANCELLED_HOLD,
+    BranchRow,
+    HoldRow,
+    HoldState,
+    ItemRow,
+)
+from stackhand.schemas.holds import Hold, HoldPlacement
+from stackhand.schemas.items import ItemStatus
+
+_IS_ON_PULL_LIST = or_(
+    col(HoldRow.state) == HoldState.CANCELLED,
+    and_(col(ItemRow.status) == ItemStatus.AVAILABLE, col(HoldRow.id) == OLDEST_OPEN_HOLD_ID),
+)
+_SELECT_HOLDS = (
+    select(
+        cast(col(HoldRow.id), String).label("id"),
+        col(ItemRow.barcode).label("item_barcode"),
+        cast(col(HoldRow.pickup_branch_id), String).label("pickup_branch_id"),
+        col(BranchRow.name).label("destination"),
+        col(HoldRow.hold_type),
+        col(HoldRow.external),
+        col(HoldRow.staff_note),
+        col(HoldRow.state).in_([HoldState.CANCELLED, HoldState.DISMISSED]).label("cancelled"),
+        *ITEM_COLUMNS,
+    )
+    .join_from(HoldRow, ItemRow)
+    .join(BranchRow, col(BranchRow.id) == HoldRow.pickup_branch_id)
+    .where(col(HoldRow.institution_id) == INSTITUTION_ID)
+)
+_SELECT_HOLD = _SELECT_HOLDS.add_columns(
+    col(HoldRow.state), _IS_ON_PULL_LIST.label("is_on_pull_list")
+).where(col(HoldRow.id) == bindparam("hold_id"))
+_SELECT_HOLDS_TO_PULL = _SELECT_HOLDS.where(
+    IS_OPEN_OR_CANCELLED_HOLD, col(ItemRow.branch_id) == bindparam("branch_id"), _IS_ON_PULL_LIST
+)
+_INSERT_HOLD = insert(HoldRow).on_conflict_do_nothing().returning(col(HoldRow.id))
+_UPDATE_HOLD = update(HoldRow).where(col(HoldRow.id) == bindparam("hold_id"))
+
+
+def place_hold(scope: InstitutionScope, placement: HoldPlacement) -> Hold:
+    hold_id = scope.execute_write(
+        _INSERT_HOLD,
+        institution_id=scope.institution.id,
+        pickup_branch_id=resolve_branch_id(scope, placement.pickup_branch_id),
+        patron_id=load_patron(scope, placement.patron_barcode).id,
+        item_id=lock_item(scope, placement.item_barcode).id,
+        hold_type=placement.hold_type,
+        external=placement.external,
+        staff_note=placement.staff_note or None,
+    ).scalar()
+    if hold_id is None:
+        raise DuplicateHoldError("This patron already has a hold on this item")
+    return _parse_hold(_get_hold_row(scope, str(hold_id)))
+
+
+def cancel_hold(scope: InstitutionScope, hold_id: str) -> Hold:
+    lock_item(scope, _get_hold_row(scope, hold_id).item_barcode)
+    # A check-out can have filled the hold before the lock was granted.
+    row = _get_hold_row(scope, hold_id)
+    if row.state == HoldState.FILLED:
+        raise HoldClosedError(f"hold {hold_id} is already filled")
+    if row.state == HoldState.OPEN:
+        state = HoldState.CANCELLED if row.is_on_pull_list else HoldState.DISMISSED
+        set_hold_state(scope, int(hold_id), state)
+    return _parse_hold(_get_hold_row(scope, hold_id))
+
+
+def dismiss_cancelled_hold(scope: InstitutionScope, hold_id: str) -> None:
+    if _get_hold_row(scope, hold_id).state == HoldState.CANCELLED:
+        set_hold_state(scope, int(hold_id), HoldState.DISMISSED)
+
+
+def list_holds_to_pull(scope: InstitutionScope, branch_id: str) -> list[Hold]:
+    rows = scope.execute_query(_SELECT_HOLDS_TO_PULL, branch_id=resolve_branch_id(scope, branch_id))
+    return [_parse_hold(row) for row in rows.all()]
+
+
+def get_hold_to_pull(scope: InstitutionScope, hold_id: str) -> Hold:
+    row = _get_hold_row(scope, hold_id)
+    if not row.is_on_pull_list:
+        raise HoldClosedError(f"hold {hold_id} is not on a pull list")
+    return _parse_hold(row)
+
+
+def set_hold_state(scope: InstitutionScope, hold_id: int, state: HoldState) -> None:
+    scope.execute_write(_UPDATE_HOLD, hold_id=hold_id, state=state)
+
+
+def _get_hold_row(scope: InstitutionScope, hold_id: str) -> Row[Any]:
+    row = scope.execute_query(_SELECT_HOLD, hold_id=parse_row_id(hold_id)).first()
+    if row is None:
+        raise HoldNotFoundError(f"hold {hold_id!r} does not exist")
+    return row
+
+
+def _parse_hold(row: Row[Any]) -> Hold:
+    fields = row._asdict()
+    return Hold.model_validate({**fields, "item": fields})
