@@ -1,0 +1,1 @@
+"""Imports of items and patrons from the export files of other library systems."""

@@ -1,0 +1,126 @@
+"""Collects new and changed items, then writes them with set-based statements."""
+
+from typing import NamedTuple
+
+from sqlalchemy import text
+from sqlmodel import Session
+
+from stackhand.library_systems.builtin.derived_columns import (
+    CallNumberColumns,
+    RecordDescription,
+    SearchColumns,
+    build_search_columns,
+    compute_record_id,
+)
+from stackhand.library_systems.builtin.importers.item_values import ItemValues, Placement
+from stackhand.library_systems.builtin.importers.staging import StagingTable
+
+_RECORD_COLUMNS = ", ".join(["id", *RecordDescription._fields, *SearchColumns._fields])
+_ITEM_COLUMN_NAMES = [
+    "barcode",
+    "catalog_record_id",
+    "title",
+    "author",
+    "format",
+    "status",
+    *CallNumberColumns._fields,
+    *Placement._fields,
+]
+_ITEM_COLUMNS = ", ".join(_ITEM_COLUMN_NAMES)
+
+_INSERT_RECORDS = text(f"""
+    INSERT INTO catalog_record (institution_id, {_RECORD_COLUMNS})
+    SELECT :institution_id, {_RECORD_COLUMNS} FROM staged_record
+    ON CONFLICT (id) DO NOTHING
+""")
+_INSERT_ITEMS = text(f"""
+    INSERT INTO item (institution_id, {_ITEM_COLUMNS})
+    SELECT :institution_id, {_ITEM_COLUMNS} FROM staged_item WHERE row_version IS NULL
+""")
+_UPDATE_ITEMS = text(f"""
+    WITH updated AS (
+        UPDATE item SET {", ".join(f"{name} = staged.{name}" for name in _ITEM_COLUMN_NAMES)}
+        FROM staged_item AS staged
+        WHERE item.institution_id = :institution_id AND item.barcode = staged.barcode
+            AND item.xmin = staged.row_version
+        RETURNING staged.barcode
+    )
+    SELECT row_number FROM staged_item LEFT JOIN updated USING (barcode)
+    WHERE row_version IS NOT NULL AND updated.barcode IS NULL
+""")
+_DELETE_UNUSED_RECORDS = text("""
+    DELETE FROM catalog_record
+    WHERE institution_id = :institution_id
+        AND NOT EXISTS (SELECT FROM item WHERE item.catalog_record_id = catalog_record.id)
+""")
+_MERGE_PENDING_SEARCH_TERMS = text(
+    "SELECT gin_clean_pending_list('ix_catalog_record_search_terms')"
+)
+
+# After this many changes, queries would be slow until autovacuum updates statistics and indexes.
+_BULK_CHANGE_COUNT = 1000
+
+
+class ItemChange(NamedTuple):
+    row_number: int
+    barcode: str
+    values: ItemValues
+    row_version: str | None
+    """The version of the stored item that `values` is based on; None for a new item."""
+
+
+class ItemStaging:
+    def __init__(self, session: Session, institution_id: str) -> None:
+        self._connection = session.connection()
+        self._institution_id = institution_id
+        self._change_count = 0
+        self._records = StagingTable(
+            session, "staged_record", f"SELECT {_RECORD_COLUMNS} FROM catalog_record"
+        )
+        self._items = StagingTable(
+            session,
+            "staged_item",
+            f"SELECT 0 AS row_number, xmin AS row_version, {_ITEM_COLUMNS} FROM item",
+        )
+
+    def add_changes(self, changes: list[ItemChange]) -> None:
+        self._change_count += len(changes)
+        record_ids = {
+            description: compute_record_id(self._institution_id, description)
+            for description in {change.values.description for change in changes}
+        }
+        self._records.copy_rows(
+            (record_id, *description, *build_search_columns(description))
+            for description, record_id in record_ids.items()
+        )
+        self._items.copy_rows(
+            (
+                row_number,
+                row_version,
+                barcode,
+                record_ids[values.description],
+                values.description.title,
+                values.description.author,
+                values.description.format,
+                values.status,
+                *values.call_number_columns,
+                *values.placement,
+            )
+            for row_number, barcode, values, row_version in changes
+        )
+
+    def apply_changes(self) -> list[int]:
+        """Write the changes, except to items that staff changed meanwhile; return those rows.
+
+        Updates follow the slower inserts, because they lock their items until the commit.
+        """
+        parameters = {"institution_id": self._institution_id}
+        self._connection.execute(text("ANALYZE staged_item"))
+        self._connection.execute(_INSERT_RECORDS, parameters)
+        self._connection.execute(_INSERT_ITEMS, parameters)
+        if self._change_count >= _BULK_CHANGE_COUNT:
+            self._connection.execute(text("ANALYZE item, catalog_record"))
+            self._connection.execute(_MERGE_PENDING_SEARCH_TERMS)
+        stale_row_numbers = list(self._connection.scalars(_UPDATE_ITEMS, parameters))
+        self._connection.execute(_DELETE_UNUSED_RECORDS, parameters)
+        return stale_row_numbers

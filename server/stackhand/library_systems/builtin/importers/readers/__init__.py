@@ -1,0 +1,1 @@
+"""One reader per file format. Each streams a file as `SourceRow`s and uses no database."""
