@@ -1,0 +1,5 @@
+from typing import Annotated
+
+import typer
+
+InstitutionId = Annotated[str, typer.Argument(help="The id that list-institutions shows.")]
