@@ -1,0 +1,1 @@
+"""Demo data for development, and libraries for the end-to-end tests."""
