@@ -11,9 +11,15 @@ from sqlmodel import Session, create_engine
 
 from stackhand.settings import get_settings
 
-# Both are below the app's 15-second request timeout, so that the app receives the 503.
-CONNECT_TIMEOUT_SECONDS = 5
+# These timeouts are below the app's 15 seconds, so that the app receives the 503.
 POOL_TIMEOUT_SECONDS = 10
+CONNECTION_OPTIONS = {
+    "connect_timeout": 5,
+    # Detect a database host that disappears without closing its connections.
+    "keepalives_idle": 10,
+    "keepalives_interval": 2,
+    "keepalives_count": 2,
+}
 
 
 def get_database_url() -> URL:
@@ -24,7 +30,7 @@ def get_database_url() -> URL:
 def get_engine() -> Engine:
     return create_engine(
         get_database_url(),
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args=CONNECTION_OPTIONS,
         hide_parameters=True,
         max_overflow=0,
         pool_pre_ping=True,

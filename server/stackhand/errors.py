@@ -3,7 +3,7 @@
 from http import HTTPStatus
 from typing import ClassVar
 
-from stackhand.schemas.errors import ErrorCode
+from stackhand.schemas.errors import ErrorCode, ErrorResponse
 
 
 class StackhandError(Exception):
@@ -16,6 +16,10 @@ class StackhandError(Exception):
         super().__init__(message)
         self.message = message
         self.item_title = item_title
+
+    def to_json(self) -> str:
+        body = ErrorResponse(code=self.code, message=self.message, item_title=self.item_title)
+        return body.model_dump_json(by_alias=True, exclude_none=True)
 
 
 class AuthenticationError(StackhandError):
@@ -171,6 +175,11 @@ class RequestTooLargeError(StackhandError):
 class RateLimitedError(StackhandError):
     status = HTTPStatus.TOO_MANY_REQUESTS
     code = ErrorCode.RATE_LIMITED
+
+
+class InternalError(StackhandError):
+    status = HTTPStatus.INTERNAL_SERVER_ERROR
+    code = ErrorCode.INTERNAL_ERROR
 
 
 class ServiceUnavailableError(StackhandError):

@@ -1,42 +1,47 @@
 """The Celery application, through which the API wakes the worker.
 
-A job's state is a table row, and a message carries only the row's id. The worker publishes overdue
-rows again, so a lost message delays a job but does not lose it, and a task can run more than once.
+Jobs are table rows, and a task processes all rows that are due. The worker also runs each task on
+a schedule, so a lost message delays a job but does not lose it.
 """
 
 import logging
 from enum import StrEnum, auto
 from functools import cache
-from uuid import UUID
 
 from celery import Celery
 
-from stackhand.database import get_database_url
+from stackhand.database import get_database_url, get_engine
 from stackhand.settings import get_settings
 
 logger = logging.getLogger(__name__)
 
 
-class JobType(StrEnum):
-    SEND_RECEIPT_EMAIL = auto()
-    RUN_IMPORT = auto()
+class TaskName(StrEnum):
+    SEND_DUE_EMAILS = auto()
+    RUN_PENDING_IMPORTS = auto()
+    PURGE_EXPIRED_ROWS = auto()
+    PURGE_CONSUMED_MESSAGES = auto()
 
 
 @cache
 def get_celery_app() -> Celery:
     database_broker_url = f"sqla+{get_database_url().render_as_string(hide_password=False)}"
-    return Celery(
-        "stackhand",
-        broker=get_settings().broker_url or database_broker_url,
-        broker_connection_max_retries=None,
-        task_ignore_result=True,
-    )
+    app = Celery("stackhand", broker=get_settings().broker_url or database_broker_url)
+    app.conf.update(broker_connection_max_retries=None, task_ignore_result=True)
+    return app
 
 
-def enqueue_job(job_type: JobType, job_id: UUID) -> None:
-    """Ask the worker to run the job in the committed row `job_id`."""
+def enqueue_task(task_name: TaskName) -> None:
+    """Ask the worker to run the task now. Call this after the job's row is committed."""
     try:
-        get_celery_app().send_task(job_type.value, args=[job_id])
+        get_celery_app().send_task(task_name.value)
     except Exception:
-        # The exception class depends on the broker. The row is stored, so the request succeeded.
-        logger.exception("job %s %s was not published; the worker will retry it", job_type, job_id)
+        # The exception class depends on the broker. The job is stored, so the request succeeded.
+        logger.exception("task %s was not published; it runs at its next interval", task_name)
+
+
+def purge_consumed_messages() -> None:
+    """Delete the messages that the database broker keeps after their delivery."""
+    if get_settings().broker_url is None:
+        with get_engine().begin() as connection:
+            connection.exec_driver_sql("DELETE FROM kombu_message WHERE NOT visible")

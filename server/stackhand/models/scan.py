@@ -18,7 +18,7 @@ class ScanRow(SQLModel, table=True):
     session_id: UUID = Field(primary_key=True, foreign_key="work_session.id")
     id: UUID = Field(primary_key=True)
     sequence_number: int
-    """Submission order within the work session, from 1."""
+    """Submission order within the work session. A repeated batch can leave gaps."""
     barcode: str
     scanned_at: datetime
     result: ScanResult = Field(sa_type=create_enum_type(ScanResult))

@@ -23,3 +23,5 @@ class WorkSessionRow(SQLModel, table=True):
     state: WorkSessionState = Field(sa_type=create_enum_type(WorkSessionState))
     started_at: datetime
     finished_at: datetime | None
+    last_sequence_number: int = 0
+    """The highest `ScanRow.sequence_number` that has been allocated."""

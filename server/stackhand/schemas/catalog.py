@@ -1,7 +1,17 @@
-from stackhand.schemas.base import Schema
+from typing import Annotated
+
+from pydantic import AfterValidator, StringConstraints
+
+from stackhand.schemas.base import Schema, replace_unstorable_characters
 from stackhand.schemas.items import Item, ItemFormat
 
 MAX_QUERY_LENGTH = 1000
+
+SearchQuery = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, max_length=MAX_QUERY_LENGTH),
+    AfterValidator(replace_unstorable_characters),
+]
 
 
 class BranchAvailability(Schema):

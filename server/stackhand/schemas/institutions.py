@@ -10,7 +10,11 @@ from stackhand.schemas.base import Identifier, Name, Schema, StorableText
 
 LOOPBACK_HOSTS = {"localhost", "127.0.0.1", "[::1]"}
 
-get_time_zone_names = cache(available_timezones)
+
+@cache
+def get_time_zone_names() -> set[str]:
+    # Both are files in the time zone database that phones do not accept as a zone.
+    return available_timezones() - {"Factory", "localtime"}
 
 
 def validate_time_zone(name: str) -> str:

@@ -1,14 +1,14 @@
 from uuid import UUID
 
-from pydantic import AwareDatetime, NonNegativeInt
+from pydantic import NonNegativeInt
 
-from stackhand.schemas.base import Identifier, Schema, StorableText
+from stackhand.schemas.base import Identifier, ScannedText, Schema, Timestamp
 
 
 class ReportContent(Schema):
-    generated_at: AwareDatetime
+    generated_at: Timestamp
     summary: dict[Identifier, NonNegativeInt]
-    lists: dict[Identifier, list[StorableText]]
+    lists: dict[Identifier, list[ScannedText]]
     """Barcodes by list name."""
 
 

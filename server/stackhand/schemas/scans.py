@@ -2,9 +2,9 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
+from pydantic import Field
 
-from stackhand.schemas.base import Schema
+from stackhand.schemas.base import ScannedText, Schema, Timestamp
 from stackhand.schemas.check_ins import ClearedStatus
 from stackhand.schemas.items import ExceptionType, Item
 
@@ -22,9 +22,9 @@ class ScanResult(StrEnum):
 
 class ScanSubmission(Schema):
     id: UUID
-    barcode: str
+    barcode: ScannedText
     """Unconstrained: an unusable barcode is this scan's `notFound`, not the batch's failure."""
-    scanned_at: AwareDatetime
+    scanned_at: Timestamp
     result: ScanResult | None = None
     """The mark of a shelf reading scan: `present` (the default), `missing` or `outOfOrder`."""
 

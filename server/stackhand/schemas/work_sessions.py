@@ -1,10 +1,11 @@
 from datetime import date, datetime
 from enum import StrEnum
+from typing import Self
 from uuid import UUID
 
-from pydantic import AwareDatetime
+from pydantic import model_validator
 
-from stackhand.schemas.base import Identifier, Name, Schema
+from stackhand.schemas.base import Identifier, Name, Schema, Timestamp
 
 
 class WorkSessionKind(StrEnum):
@@ -29,9 +30,15 @@ class WorkSessionUpdate(Schema):
     location: Name | None = None
     """Required for `inventory`."""
     state: WorkSessionState
-    started_at: AwareDatetime
-    finished_at: AwareDatetime | None = None
+    started_at: Timestamp
+    finished_at: Timestamp | None = None
     """Defaults to the time at which the server first sees a state after `active`."""
+
+    @model_validator(mode="after")
+    def validate_location(self) -> Self:
+        if self.kind is WorkSessionKind.INVENTORY and self.location is None:
+            raise ValueError("location is required when kind is 'inventory'")
+        return self
 
 
 class WorkSession(Schema):

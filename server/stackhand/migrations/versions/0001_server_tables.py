@@ -64,6 +64,7 @@ def create_work_session_tables() -> None:
         sa.Column("state", sa.String, nullable=False),
         sa.Column("started_at", TIMESTAMP, nullable=False),
         sa.Column("finished_at", TIMESTAMP),
+        sa.Column("last_sequence_number", sa.Integer, nullable=False),
         sa.Index("ix_work_session_owner", "institution_id", "user_id", "started_at", "id"),
     )
     op.create_table(

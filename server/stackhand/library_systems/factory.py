@@ -1,0 +1,17 @@
+"""The only module that knows which library system an institution uses."""
+
+from sqlmodel import Session
+
+from stackhand.library_systems.base import LibrarySystem
+from stackhand.library_systems.builtin.system import BuiltinLibrarySystem
+from stackhand.models.institution import InstitutionRow
+from stackhand.schemas.institutions import LibrarySystemKind
+
+
+def create_library_system(
+    session: Session, institution: InstitutionRow, system_session: str | None = None
+) -> LibrarySystem:
+    """Return the institution's system. `system_session` is None before sign-in."""
+    match institution.library_system:
+        case LibrarySystemKind.BUILTIN:
+            return BuiltinLibrarySystem(session, institution)
