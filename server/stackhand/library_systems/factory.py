@@ -4,6 +4,7 @@ from sqlmodel import Session
 
 from stackhand.library_systems.base import LibrarySystem
 from stackhand.library_systems.builtin.system import BuiltinLibrarySystem
+from stackhand.library_systems.koha.system import KohaLibrarySystem
 from stackhand.models.institution import InstitutionRow
 from stackhand.schemas.institutions import LibrarySystemKind
 
@@ -15,3 +16,5 @@ def create_library_system(
     match institution.library_system:
         case LibrarySystemKind.BUILTIN:
             return BuiltinLibrarySystem(session, institution)
+        case LibrarySystemKind.KOHA:
+            return KohaLibrarySystem(session, institution, system_session)
