@@ -23,7 +23,7 @@ class ErrorReportingGroup(TyperGroup):
             message = _describe_validation_error(error)
         except DBAPIError as error:
             message = _describe_database_error(error)
-        except OSError as error:
+        except (FileExistsError, FileNotFoundError, PermissionError) as error:
             message = str(error)
         typer.echo(f"Error: {message}", err=True)
         raise typer.Exit(1)

@@ -1,8 +1,10 @@
+"""The API and the worker are imported on use, so that the other commands start faster."""
+
 from typing import Annotated
 
 import typer
 
-from stackhand import database, main, worker
+from stackhand import database
 
 commands = typer.Typer()
 
@@ -21,10 +23,14 @@ def run_server(
     workers: Annotated[int, typer.Option(min=1, help="Number of server processes.")] = 1,
 ) -> None:
     """Serve the HTTP API."""
+    from stackhand import main
+
     main.run_server(host, port, workers)
 
 
 @commands.command()
 def run_worker() -> None:
     """Run the background jobs: receipt emails, uploaded imports and purging."""
+    from stackhand import worker
+
     worker.run_worker()
