@@ -15,7 +15,7 @@ _MAX_LENGTH_BY_COLUMN = {
     "isbn": 2000,
     "block_reason": 1000,
 }
-_CONTROL_CHARACTER = re.compile(r"[\x00-\x08\x0e-\x1b]")
+_CONTROL_CHARACTER = re.compile(r"[\x00-\x08\x0e-\x1b\ud800-\udfff]")
 # 3.9E+13, 39001000000001.0 and 39,001,000,000,001
 _FORMATTED_NUMBER = re.compile(r"\d([.,]\d+)?[Ee]\+\d+|\d{6,}[.,]0+|\d{1,3}(,\d{3}){2,}(\.0+)?")
 

@@ -1,6 +1,7 @@
 """Collects new and changed items, then writes them with set-based statements."""
 
 from typing import NamedTuple
+from uuid import UUID
 
 from sqlalchemy import text
 from sqlmodel import Session
@@ -8,14 +9,13 @@ from sqlmodel import Session
 from stackhand.library_systems.builtin.derived_columns import (
     CallNumberColumns,
     RecordDescription,
-    SearchColumns,
     build_search_columns,
     compute_record_id,
 )
 from stackhand.library_systems.builtin.importers.item_values import ItemValues, Placement
 from stackhand.library_systems.builtin.importers.staging import StagingTable
 
-_RECORD_COLUMNS = ", ".join(["id", *RecordDescription._fields, *SearchColumns._fields])
+_RECORD_COLUMNS = ", ".join(["id", *RecordDescription._fields, "normalized_title"])
 _ITEM_COLUMN_NAMES = [
     "barcode",
     "catalog_record_id",
@@ -29,8 +29,8 @@ _ITEM_COLUMN_NAMES = [
 _ITEM_COLUMNS = ", ".join(_ITEM_COLUMN_NAMES)
 
 _INSERT_RECORDS = text(f"""
-    INSERT INTO catalog_record (institution_id, {_RECORD_COLUMNS})
-    SELECT :institution_id, {_RECORD_COLUMNS} FROM staged_record
+    INSERT INTO catalog_record (institution_id, {_RECORD_COLUMNS}, search_terms)
+    SELECT :institution_id, {_RECORD_COLUMNS}, string_to_array(joined_terms, ' ') FROM staged_record
     ON CONFLICT (id) DO NOTHING
 """)
 _INSERT_ITEMS = text(f"""
@@ -53,6 +53,9 @@ _DELETE_UNUSED_RECORDS = text("""
     WHERE institution_id = :institution_id
         AND NOT EXISTS (SELECT FROM item WHERE item.catalog_record_id = catalog_record.id)
 """)
+_ENLARGE_INDEX_BUFFERS = text(
+    "SET LOCAL gin_pending_list_limit = '32MB'; SET LOCAL work_mem = '64MB'"
+)
 _MERGE_PENDING_SEARCH_TERMS = text(
     "SELECT gin_clean_pending_list('ix_catalog_record_search_terms')"
 )
@@ -75,7 +78,9 @@ class ItemStaging:
         self._institution_id = institution_id
         self._change_count = 0
         self._records = StagingTable(
-            session, "staged_record", f"SELECT {_RECORD_COLUMNS} FROM catalog_record"
+            session,
+            "staged_record",
+            f"SELECT {_RECORD_COLUMNS}, '' AS joined_terms FROM catalog_record",
         )
         self._items = StagingTable(
             session,
@@ -90,7 +95,7 @@ class ItemStaging:
             for description in {change.values.description for change in changes}
         }
         self._records.copy_rows(
-            (record_id, *description, *build_search_columns(description))
+            _build_record_row(record_id, description)
             for description, record_id in record_ids.items()
         )
         self._items.copy_rows(
@@ -116,6 +121,7 @@ class ItemStaging:
         """
         parameters = {"institution_id": self._institution_id}
         self._connection.execute(text("ANALYZE staged_item"))
+        self._connection.execute(_ENLARGE_INDEX_BUFFERS)
         self._connection.execute(_INSERT_RECORDS, parameters)
         self._connection.execute(_INSERT_ITEMS, parameters)
         if self._change_count >= _BULK_CHANGE_COUNT:
@@ -124,3 +130,9 @@ class ItemStaging:
         stale_row_numbers = list(self._connection.scalars(_UPDATE_ITEMS, parameters))
         self._connection.execute(_DELETE_UNUSED_RECORDS, parameters)
         return stale_row_numbers
+
+
+def _build_record_row(record_id: UUID, description: RecordDescription) -> tuple[object, ...]:
+    normalized_title, search_terms = build_search_columns(description)
+    # The driver sends one string several times faster than an array.
+    return record_id, *description, normalized_title, " ".join(search_terms)

@@ -2,6 +2,7 @@
 
 import csv
 import io
+import math
 from collections.abc import Iterator
 from itertools import islice
 from typing import BinaryIO, TextIO
@@ -38,15 +39,18 @@ def read_delimited_cells(
 
 
 def _detect_encoding(file: BinaryIO) -> str:
-    # threshold: codes and punctuation make catalog data look noisier than prose.
-    match = charset_normalizer.from_bytes(
-        _read_encoding_sample(file), cp_isolation=_ENCODINGS, threshold=1.0
-    ).best()
-    if match is None:
+    """Return the first of `_ENCODINGS` in which the file is valid.
+
+    The library's own ranking scores prose, and can prefer Windows-1252 for UTF-8 catalog data.
+    """
+    matches = charset_normalizer.from_bytes(
+        _read_encoding_sample(file), cp_isolation=_ENCODINGS, threshold=math.inf
+    )
+    if not matches:
         raise ImportFileError(
             f"the file is not UTF-8, UTF-16 or Windows-1252 text; {_ENCODING_ADVICE}"
         )
-    return match.encoding
+    return min((match.encoding for match in matches), key=_ENCODINGS.index)
 
 
 def _read_encoding_sample(file: BinaryIO) -> bytes:

@@ -33,7 +33,7 @@ def read_marcxml_records(file: BinaryIO) -> Iterator[Record]:
             yield from handler.records
             handler.records.clear()
         parser.close()
-    except (SAXParseException, KeyError, LookupError, PymarcException) as error:
+    except (SAXParseException, LookupError, ValueError, PymarcException) as error:
         raise ImportFileError(f"the file is not valid MARCXML: {error}") from error
     yield from handler.records
 

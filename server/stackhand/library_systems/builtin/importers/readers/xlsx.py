@@ -1,12 +1,10 @@
 """Reads Excel workbooks."""
 
-import zlib
 from collections.abc import Iterator
 from datetime import datetime
 from itertools import islice
 from typing import BinaryIO
-from xml.etree.ElementTree import ParseError
-from zipfile import BadZipFile, ZipFile
+from zipfile import ZipFile
 
 from openpyxl import Workbook, load_workbook
 
@@ -18,8 +16,6 @@ from stackhand.library_systems.builtin.importers.readers.table import (
 )
 from stackhand.schemas.imports import MAX_IMPORT_FILE_BYTES
 
-_WORKBOOK_ERRORS = (BadZipFile, KeyError, OSError, ParseError, ValueError, zlib.error)
-
 
 def read_xlsx_cells(file: BinaryIO, column_set: ColumnSet) -> Iterator[list[str]]:
     """Yield the rows of the workbook's one sheet that has a barcode column."""
@@ -27,7 +23,10 @@ def read_xlsx_cells(file: BinaryIO, column_set: ColumnSet) -> Iterator[list[str]
         _validate_uncompressed_size(file)
         workbook = load_workbook(file, read_only=True, data_only=True)
         yield from _read_sheet(workbook, _find_sheet_name(workbook, column_set))
-    except _WORKBOOK_ERRORS as error:
+    except ImportFileError:
+        raise
+    except Exception as error:
+        # openpyxl has no error class: a damaged file raises KeyError, TypeError and many others.
         raise ImportFileError(f"the file is not a readable XLSX workbook: {error}") from error
 
 

@@ -45,6 +45,14 @@ def test_accents_after_megabytes_of_ascii_are_decoded(run_import, system, encodi
     assert system.get_item("007").title == TITLE
 
 
+def test_rare_characters_in_utf_8_are_decoded(run_import, system):
+    title = "魑魅魍魎饕餮" * 20
+
+    run_import(HEADER + f"1,{title},Main,Stacks\n")
+
+    assert system.get_item("1").title == title
+
+
 def test_encoding_option_overrides_detection(run_import, system):
     run_import((HEADER + "1,Łódź,Main,Stacks\n").encode("cp1250"), encoding="cp1250")
 
