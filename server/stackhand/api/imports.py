@@ -3,7 +3,7 @@ from http import HTTPStatus
 from typing import Annotated, BinaryIO
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Query, Request
+from fastapi import APIRouter, Depends, Path, Query, Request
 from fastapi.concurrency import run_in_threadpool
 from starlette.datastructures import UploadFile
 
@@ -51,6 +51,6 @@ def create_import(
     return imports.create_import_job(context.session, context.institution.id, file, options)
 
 
-@router.get("/imports/{import_id}")
-def get_import(context: ImportContext, import_id: UUID) -> ImportJob:
+@router.get("/imports/{id}")
+def get_import(context: ImportContext, import_id: Annotated[UUID, Path(alias="id")]) -> ImportJob:
     return imports.get_import_job(context.session, context.institution.id, import_id)
