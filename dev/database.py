@@ -18,8 +18,7 @@ def create_database(connection: psycopg.Connection, name: str) -> None:
 
 
 def drop_database(connection: psycopg.Connection, name: str) -> None:
-    statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
-    connection.execute(statement.format(sql.Identifier(name)))
+    connection.execute(sql.SQL("DROP DATABASE IF EXISTS {}").format(sql.Identifier(name)))
 
 
 def run_command(command: str, database_url: str) -> None:
