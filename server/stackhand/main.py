@@ -48,6 +48,8 @@ ROUTERS = (
     institutions.router,
     imports.router,
 )
+MULTIPART_FRAMING_BYTES = 64 * 1024
+MAX_UPLOAD_BODY_BYTES = MAX_IMPORT_FILE_BYTES + MULTIPART_FRAMING_BYTES
 MIN_COMPRESSED_BODY_BYTES = 1400
 MAX_WEBSOCKET_MESSAGE_BYTES = 1024
 # Longer than the idle timeout of common proxies, which otherwise reuse a closing connection.
@@ -79,7 +81,7 @@ def create_app() -> FastAPI:
         docs_url=None,
         redoc_url=None,
     )
-    app.add_middleware(BodyLimitMiddleware, limits_by_path={"/imports": MAX_IMPORT_FILE_BYTES})
+    app.add_middleware(BodyLimitMiddleware, limits_by_path={"/imports": MAX_UPLOAD_BODY_BYTES})
     app.add_middleware(GZipMiddleware, minimum_size=MIN_COMPRESSED_BODY_BYTES, compresslevel=1)
     app.add_middleware(RequestLogMiddleware)
     for router in ROUTERS:

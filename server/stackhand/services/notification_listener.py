@@ -24,25 +24,26 @@ class Subscription:
     """Pending notifications. Equal ones merge, so a slow reader needs bounded memory."""
 
     def __init__(self) -> None:
-        self._pending: set[Notification] = set()
+        self._pending: list[Notification] = []
         self._changed = asyncio.Event()
         self._is_interrupted = False
 
     def add_notification(self, notification: Notification) -> None:
-        self._pending.add(notification)
+        if notification not in self._pending:
+            self._pending.append(notification)
         self._changed.set()
 
     def mark_interrupted(self) -> None:
         self._is_interrupted = True
         self._changed.set()
 
-    async def receive_notifications(self) -> set[Notification]:
+    async def receive_notifications(self) -> list[Notification]:
         """Wait for notifications; raise ServiceUnavailableError if some may have been missed."""
         await self._changed.wait()
         if self._is_interrupted:
             raise ServiceUnavailableError("The database connection was lost")
         self._changed.clear()
-        notifications, self._pending = self._pending, set()
+        notifications, self._pending = self._pending, []
         return notifications
 
 

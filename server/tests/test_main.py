@@ -1,0 +1,23 @@
+from stackhand.api.database_sessions import MAX_OPEN_SESSIONS
+from tests.factories import create_item
+from tests.support.concurrency import map_concurrently
+
+
+def test_large_response_is_compressed(session, staff_client, branch):
+    items = [create_item(session, branch) for _ in range(10)]
+
+    response = staff_client.get("/shelf-list", params={"startBarcode": items[0].barcode})
+
+    assert response.headers["Content-Encoding"] == "gzip"
+
+
+def test_response_is_not_cacheable(staff_client):
+    assert staff_client.get("/branches").headers["Cache-Control"] == "no-store"
+
+
+def test_more_concurrent_requests_than_threads_do_not_deadlock(staff_client):
+    request_count = MAX_OPEN_SESSIONS + 100
+
+    responses = map_concurrently(staff_client.get, ["/branches"] * request_count)
+
+    assert {response.status_code for response in responses} == {200}
