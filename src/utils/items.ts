@@ -1,0 +1,28 @@
+import type {Item} from '../types/api';
+
+const LC_CLASS = /^([A-Z]{1,3})(\d+(?:\.\d+)?)(.*)$/;
+
+export function getEffectiveLocation(item: Item): string {
+  return item.temporaryLocation ?? item.permanentLocation;
+}
+
+export function isShelvedAt(
+  item: Item,
+  {branchId, location}: {branchId: string; location: string | null},
+): boolean {
+  return item.branchId === branchId && getEffectiveLocation(item) === location;
+}
+
+/** Returns the call number with its volume and copy. */
+export function formatCallNumber(item: Item): string {
+  return [item.callNumber, item.volume, item.copyNumber]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** Splits a call number as a spine label does: `QA76.73.C15 K47` is QA, 76.73, .C15, K47. */
+export function getSpineLabelLines(item: Item): string[] {
+  const [firstWord = '', ...otherWords] = formatCallNumber(item).split(/\s+/);
+  const classLines = LC_CLASS.exec(firstWord)?.slice(1) ?? [firstWord];
+  return [...classLines, ...otherWords].filter(Boolean);
+}
