@@ -1,0 +1,107 @@
+import {useIsFocused} from '@react-navigation/native';
+import {type ReactNode, useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, type TextInput} from 'react-native';
+import {typography} from '../../theme';
+import {IconButton} from '../ui/IconButton';
+import {InputFrame} from '../ui/InputFrame';
+
+type Props = {
+  onSubmitBarcode: (barcode: string) => void;
+  /** False beside the camera, where the field is the secondary way to scan. */
+  isProminent: boolean;
+  /** The field takes the focus back whenever this value changes. */
+  focusKey: string;
+};
+
+/**
+ * Manual entry. The field keeps the focus, because a Bluetooth scanner types into it, and shows
+ * the on-screen keyboard only after a tap. It is uncontrolled, so that fast input loses no key.
+ */
+export function BarcodeInput({
+  onSubmitBarcode,
+  isProminent,
+  focusKey,
+}: Props): ReactNode {
+  const {t} = useTranslation();
+  const isScreenFocused = useIsFocused();
+  const inputRef = useRef<TextInput>(null);
+  const textRef = useRef('');
+  // `clear()` is ignored if the next scan has begun, which leaves this prefix in the field.
+  const submittedTextRef = useRef('');
+  const [hasText, setHasText] = useState(false);
+  const [showsKeyboard, setShowsKeyboard] = useState(false);
+
+  useEffect(() => {
+    // `showSoftInputOnFocus` takes effect at the next focus.
+    inputRef.current?.blur();
+    if (isScreenFocused) {
+      inputRef.current?.focus();
+    }
+  }, [isScreenFocused, showsKeyboard]);
+
+  useEffect(() => {
+    if (isScreenFocused) {
+      inputRef.current?.focus();
+    }
+  }, [isScreenFocused, focusKey]);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidHide', () =>
+      setShowsKeyboard(false),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  const handleChangeText = (text: string): void => {
+    if (
+      text === submittedTextRef.current ||
+      !text.startsWith(submittedTextRef.current)
+    ) {
+      submittedTextRef.current = '';
+    }
+    textRef.current = text;
+    setHasText(text !== '');
+  };
+
+  const submitText = (text: string): void => {
+    const barcode = text.slice(submittedTextRef.current.length).trim();
+    submittedTextRef.current = text;
+    inputRef.current?.clear();
+    setHasText(false);
+    setShowsKeyboard(false);
+    if (barcode !== '') {
+      onSubmitBarcode(barcode);
+    }
+  };
+
+  return (
+    <InputFrame
+      ref={inputRef}
+      testID="barcode-input"
+      aria-label={t('scanner.typeBarcode')}
+      placeholder={t('scanner.typeBarcode')}
+      appearance={isProminent ? 'outlined' : 'filled'}
+      icon={isProminent ? 'barcode' : 'keyboard-outline'}
+      autoComplete="off"
+      enterKeyHint="go"
+      submitBehavior="submit"
+      showSoftInputOnFocus={showsKeyboard}
+      onPress={() => setShowsKeyboard(true)}
+      onChangeText={handleChangeText}
+      onSubmitEditing={event => submitText(event.nativeEvent.text)}
+      style={hasText && typography.callNumber}
+      trailing={
+        hasText && (
+          <IconButton
+            icon="arrow-right-circle"
+            size={30}
+            color="info"
+            label={t('scanner.submit')}
+            onPress={() => submitText(textRef.current)}
+          />
+        )
+      }
+    />
+  );
+}

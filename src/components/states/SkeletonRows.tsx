@@ -1,0 +1,49 @@
+import {makeStyles, Skeleton} from '@rneui/themed';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {radius} from '../../theme';
+import {ListCard} from '../ui/Card';
+import {Column, Row} from '../ui/Stack';
+
+const TITLE_WIDTHS = ['70%', '55%', '80%', '60%'] as const;
+
+export function SkeletonRows(): ReactNode {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')}>
+      <ListCard>
+        {TITLE_WIDTHS.map(width => (
+          <Row key={width} aria-hidden style={styles.row}>
+            <Skeleton
+              animation="none"
+              width={40}
+              height={40}
+              style={styles.block}
+            />
+            <Column gap="sm" isExpanded>
+              <Skeleton
+                animation="none"
+                width={width}
+                height={14}
+                style={styles.block}
+              />
+              <Skeleton
+                animation="none"
+                width="40%"
+                height={12}
+                style={styles.block}
+              />
+            </Column>
+          </Row>
+        ))}
+      </ListCard>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({colors, spacing}) => ({
+  row: {paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
+  block: {borderRadius: radius.button, backgroundColor: colors.divider},
+}));
