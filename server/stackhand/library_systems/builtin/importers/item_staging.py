@@ -14,6 +14,7 @@ from stackhand.library_systems.builtin.derived_columns import (
 )
 from stackhand.library_systems.builtin.importers.item_values import ItemValues, Placement
 from stackhand.library_systems.builtin.importers.staging import StagingTable
+from stackhand.library_systems.builtin.importers.stored_items import StoredItem
 
 _RECORD_COLUMNS = ", ".join(["id", *RecordDescription._fields, "normalized_title"])
 _ITEM_COLUMN_NAMES = [
@@ -50,9 +51,10 @@ _UPDATE_ITEMS = text(f"""
 """)
 _DELETE_UNUSED_RECORDS = text("""
     DELETE FROM catalog_record
-    WHERE institution_id = :institution_id
+    WHERE id IN (SELECT prior_record_id FROM staged_item)
         AND NOT EXISTS (SELECT FROM item WHERE item.catalog_record_id = catalog_record.id)
 """)
+# Search terms are then merged into their index in fewer, larger batches.
 _ENLARGE_INDEX_BUFFERS = text(
     "SET LOCAL gin_pending_list_limit = '32MB'; SET LOCAL work_mem = '64MB'"
 )
@@ -68,8 +70,8 @@ class ItemChange(NamedTuple):
     row_number: int
     barcode: str
     values: ItemValues
-    row_version: str | None
-    """The version of the stored item that `values` is based on; None for a new item."""
+    stored: StoredItem | None
+    """None for a new item."""
 
 
 class ItemStaging:
@@ -85,7 +87,8 @@ class ItemStaging:
         self._items = StagingTable(
             session,
             "staged_item",
-            f"SELECT 0 AS row_number, xmin AS row_version, {_ITEM_COLUMNS} FROM item",
+            "SELECT 0 AS row_number, xmin AS row_version, catalog_record_id AS prior_record_id, "
+            f"{_ITEM_COLUMNS} FROM item",
         )
 
     def add_changes(self, changes: list[ItemChange]) -> None:
@@ -101,7 +104,8 @@ class ItemStaging:
         self._items.copy_rows(
             (
                 row_number,
-                row_version,
+                stored.row_version if stored else None,
+                stored.catalog_record_id if stored else None,
                 barcode,
                 record_ids[values.description],
                 values.description.title,
@@ -111,13 +115,13 @@ class ItemStaging:
                 *values.call_number_columns,
                 *values.placement,
             )
-            for row_number, barcode, values, row_version in changes
+            for row_number, barcode, values, stored in changes
         )
 
     def apply_changes(self) -> list[int]:
-        """Write the changes, except to items that staff changed meanwhile; return those rows.
+        """Write the changes, except to items that staff changed since; return their row numbers.
 
-        Updates follow the slower inserts, because they lock their items until the commit.
+        Updates run last, because they lock their items until the commit.
         """
         parameters = {"institution_id": self._institution_id}
         self._connection.execute(text("ANALYZE staged_item"))
@@ -128,7 +132,7 @@ class ItemStaging:
             self._connection.execute(text("ANALYZE item, catalog_record"))
             self._connection.execute(_MERGE_PENDING_SEARCH_TERMS)
         stale_row_numbers = list(self._connection.scalars(_UPDATE_ITEMS, parameters))
-        self._connection.execute(_DELETE_UNUSED_RECORDS, parameters)
+        self._connection.execute(_DELETE_UNUSED_RECORDS)
         return stale_row_numbers
 
 

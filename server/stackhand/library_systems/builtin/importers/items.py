@@ -55,10 +55,8 @@ def _compute_change(
     values = merge_item_values(
         row.values, stored.values if stored else None, locations, default_branch
     )
-    if stored is None:
-        return ItemChange(row.row_number, row.barcode, values, row_version=None)
-    if stored.is_circulating:
+    if stored and stored.is_circulating:
         values = values._replace(status=stored.values.status)
-    if values == stored.values:
+    if stored and values == stored.values:
         return None
-    return ItemChange(row.row_number, row.barcode, values, stored.row_version)
+    return ItemChange(row.row_number, row.barcode, values, stored)

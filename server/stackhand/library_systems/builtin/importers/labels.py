@@ -19,5 +19,5 @@ def index_labels(aliases_by_name: Mapping[NameT, tuple[str, ...]]) -> dict[str, 
     return {
         normalize_label(label): name
         for name, aliases in aliases_by_name.items()
-        for label in (name, *aliases)
+        for label in (str(name), *aliases)
     }

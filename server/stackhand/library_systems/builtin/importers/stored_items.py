@@ -1,6 +1,7 @@
 """Loads the items that a batch of rows may update."""
 
 from typing import NamedTuple
+from uuid import UUID
 
 from sqlalchemy import text
 from sqlmodel import Session
@@ -12,8 +13,8 @@ _SELECT_ITEMS = text("""
     SELECT item.*, item.xmin AS row_version,
         record.isbn, record.publisher, record.publication_year,
         EXISTS (SELECT FROM loan WHERE item_id = item.id AND returned_at IS NULL)
-            OR item.status IN ('inTransit', 'onHoldShelf')
-            AND EXISTS (SELECT FROM hold WHERE item_id = item.id AND state = 'open')
+            OR (item.status IN ('inTransit', 'onHoldShelf')
+                AND EXISTS (SELECT FROM hold WHERE item_id = item.id AND state = 'open'))
             AS is_circulating
     FROM item JOIN catalog_record AS record ON record.id = item.catalog_record_id
     WHERE item.institution_id = :institution_id AND item.barcode = ANY(:barcodes)
@@ -22,6 +23,7 @@ _SELECT_ITEMS = text("""
 
 class StoredItem(NamedTuple):
     values: ItemValues
+    catalog_record_id: UUID
     is_circulating: bool
     """True if an open loan or a trapped hold determines the status."""
     row_version: str
@@ -40,6 +42,7 @@ def load_stored_items(
                 Placement(*(row[field] for field in Placement._fields)),
                 row["status"],
             ),
+            row["catalog_record_id"],
             row["is_circulating"],
             row["row_version"],
         )

@@ -66,9 +66,13 @@ def _parse_text(text: TextIO, column_set: ColumnSet) -> Iterator[list[str]]:
     header_line, delimiter = _find_header_line(text, column_set)
     text.seek(0)
     # WorldShare quotes no cell, so a quotation mark in its report belongs to the value.
-    quoting = csv.QUOTE_NONE if _WORLDSHARE_HEADER_PART in header_line else csv.QUOTE_MINIMAL
+    is_unquoted = _WORLDSHARE_HEADER_PART in header_line
     reader = csv.reader(
-        text, delimiter=delimiter, quoting=quoting, skipinitialspace=True, strict=True
+        text,
+        delimiter=delimiter,
+        quoting=csv.QUOTE_NONE if is_unquoted else csv.QUOTE_MINIMAL,
+        skipinitialspace=True,
+        strict=True,
     )
     row_number = 1
     try:

@@ -24,7 +24,7 @@ _INVALID_MARC_8 = re.compile(
 
 
 def read_marcxml_records(file: BinaryIO) -> Iterator[Record]:
-    handler = XmlHandler()
+    handler = XmlHandler()  # type: ignore[no-untyped-call]  # pymarc does not annotate it.
     parser = ExpatParser(namespaceHandling=True)
     parser.setContentHandler(handler)
     try:
@@ -72,7 +72,7 @@ def _get_record_encoding(record_bytes: bytes) -> str:
 def _decode_record(
     raw_record: Record, tags: Collection[str], encoding: str
 ) -> Record | InvalidRowError:
-    record = Record(leader=str(raw_record.leader))
+    fields = []
     for field in raw_record.get_fields(*tags):
         try:
             subfields = [
@@ -83,8 +83,8 @@ def _decode_record(
             return InvalidRowError(
                 f"field {field.tag} is not valid {encoding}; name the encoding with --encoding"
             )
-        record.add_field(Field(field.tag, field.indicators, subfields))
-    return record
+        fields.append(Field(field.tag, field.indicators, subfields))
+    return Record(fields=fields, leader=str(raw_record.leader))
 
 
 def _decode_value(value: bytes, encoding: str) -> str:
