@@ -89,7 +89,7 @@ def _find_completed_routing(
         )
     if checkout or koha_item.lost_status or (hold and hold.status is None):
         return None
-    if transfer and transfer.date_sent and transfer.from_library_id == branch_id:
+    if transfer and transfer.sent_date and transfer.from_library_id == branch_id:
         return _Destination(transfer.to_library_id, is_for_hold=hold is not None)
     if hold and hold.status == KohaHoldStatus.WAITING and hold.pickup_library_id == branch_id:
         return _Destination(branch_id, is_for_hold=True)
@@ -114,35 +114,36 @@ def _create_checkin(client: KohaClient, koha_item: KohaItem, branch_id: str) -> 
 def _confirm_routing(client: KohaClient, checkin: KohaCheckin, branch_id: str) -> _Destination:
     """Confirm the first of a recall, a hold and a transfer, in Koha's order of precedence."""
     if checkin.recall:
-        _confirm_action(client, checkin, "recall_confirmation")
+        _send_action(client, checkin, "recall_confirmation")
         return _Destination(checkin.recall.pickup_library_id, is_for_hold=True)
     hold = checkin.hold
     if hold is None:
         return _Destination(_send_transfer(client, checkin) or branch_id)
-    if hold.status == KohaHoldStatus.IN_TRANSIT and checkin.transfer:
-        # The hold is trapped already. Confirming it again would add a second transfer.
-        _send_transfer(client, checkin)
-    elif hold.status != KohaHoldStatus.WAITING:
-        _confirm_action(client, checkin, "hold_confirmation")
+    transfer = checkin.transfer
+    if transfer and transfer.sent_date and transfer.to_library_id != hold.pickup_library_id:
+        # Koha would keep this transfer open, and the item would be in transit to two libraries.
+        _send_action(client, checkin, "transfer_cancellation")
+    if hold.status != KohaHoldStatus.WAITING:
+        _send_action(client, checkin, "hold_confirmation")
     return _Destination(hold.pickup_library_id, is_for_hold=True)
 
 
 def _send_transfer(client: KohaClient, checkin: KohaCheckin) -> str | None:
     """Send the transfer that Koha requests or proposes, and return the id of its destination."""
     if checkin.transfer:
-        if checkin.transfer.date_sent is None:
-            _confirm_action(client, checkin, "transfer_confirmation")
+        if checkin.transfer.sent_date is None:
+            _send_action(client, checkin, "transfer_confirmation")
         return checkin.transfer.to_library_id
     for message in checkin.messages:
         if message.message == "needs_transfer":
             library_id = str(message.payload["to_library"])
             body = {"to_library_id": library_id, "reason": message.payload["trigger"]}
-            _confirm_action(client, checkin, "transfer_confirmation", body)
+            _send_action(client, checkin, "transfer_confirmation", body)
             return library_id
     return None
 
 
-def _confirm_action(
+def _send_action(
     client: KohaClient, checkin: KohaCheckin, action: str, body: Mapping[str, object] | None = None
 ) -> None:
     response = client.call_api(

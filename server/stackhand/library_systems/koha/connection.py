@@ -1,6 +1,5 @@
 """Bounded HTTP access to each institution's Koha, shared by the requests of one process."""
 
-import logging
 from concurrent.futures import ThreadPoolExecutor
 from functools import cache
 from http.cookiejar import CookieJar, DefaultCookiePolicy
@@ -16,10 +15,6 @@ MAX_RUNNING_CALL_COUNT = 4
 MAX_WAITING_CALL_COUNT = 12
 # Below Apache's default of 5 seconds, so that a connection is not reused while Apache closes it.
 _KEEPALIVE_SECONDS = 2
-
-# httpx logs URLs, which contain patron card numbers. httpcore logs Set-Cookie headers.
-logging.getLogger("httpx").setLevel(logging.WARNING)
-logging.getLogger("httpcore").setLevel(logging.WARNING)
 
 
 class KohaConnection:

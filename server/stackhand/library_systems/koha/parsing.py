@@ -20,9 +20,10 @@ def parse_response(
         raise create_response_error(response)
     try:
         return resource_type.model_validate_json(response.content)
-    except ValidationError:
+    except ValidationError as error:
+        field_path = ".".join(map(str, ("body", *error.errors()[0]["loc"])))
         # A ValidationError quotes the response, which can contain patron data.
-        raise create_response_error(response) from None
+        raise create_response_error(response, f"an invalid {field_path}") from None
 
 
 def parse_rows(response: httpx.Response, row_type: type[Resource]) -> list[Resource]:
@@ -31,9 +32,11 @@ def parse_rows(response: httpx.Response, row_type: type[Resource]) -> list[Resou
     return parse_response(response, list_type).root
 
 
-def create_response_error(response: httpx.Response) -> LibrarySystemUnavailableError:
+def create_response_error(
+    response: httpx.Response, problem: str = "an unexpected status"
+) -> LibrarySystemUnavailableError:
     request = response.request
     return LibrarySystemUnavailableError(
-        f"Koha sent an unexpected response (HTTP {response.status_code}) "
-        f"to {request.method} {request.url.path}"
+        f"Koha answered {request.method} {request.url.path} with {problem} "
+        f"(HTTP {response.status_code})"
     )

@@ -6,7 +6,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, select
 
 from stackhand.encryption import compute_keyed_hash, decrypt_text, encrypt_text
-from stackhand.errors import HoldClosedError
+from stackhand.errors import HoldClosedError, HoldNotFoundError
 from stackhand.library_systems.koha.resources import KohaQueueEntry
 from stackhand.library_systems.koha.scope import KohaScope
 from stackhand.library_systems.koha.tables import QueueEntryRow, QueueEntryState

@@ -94,7 +94,7 @@ class KohaRecall(BaseModel):
 class KohaTransfer(BaseModel):
     from_library_id: str
     to_library_id: str
-    date_sent: AwareDatetime | None
+    sent_date: AwareDatetime | None
 
 
 class KohaCheckout(BaseModel):

@@ -99,7 +99,8 @@ def _search_biblios(
         "/biblios",
         KohaBiblio,
         {"-and": conditions},
-        order_by="+me.title,+me.biblio_id",
+        # This route adds the prefix `me.` to `biblio_id` itself.
+        order_by="+me.title,+biblio_id",
         limit=MAX_CANDIDATE_COUNT + 1,
     ).rows
 
