@@ -15,6 +15,7 @@ from stackhand.library_systems.builtin.tables import (
     BranchRow,
     CatalogRecordRow,
     HoldRow,
+    HoldState,
     ItemRow,
     LoanRow,
     PatronRow,
@@ -102,6 +103,8 @@ def create_hold(session, item, patron, pickup_branch=None, **fields):
         pickup_branch_id=pickup_branch.id if pickup_branch else item.branch_id,
         **fields,
     )
+    session.refresh(item)
+    item.has_open_hold |= hold.state == HoldState.OPEN
     return insert_row(session, hold)
 
 

@@ -2,30 +2,28 @@
 
 from typing import Any
 
-from sqlalchemy import Row, String, and_, bindparam, cast, or_, select, update
+from sqlalchemy import Row, String, and_, bindparam, cast, exists, or_, select, union_all, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col
 
 from stackhand.errors import DuplicateHoldError, HoldClosedError, HoldNotFoundError
 from stackhand.library_systems.builtin.branches import resolve_branch_id
-from stackhand.library_systems.builtin.item_locks import lock_item
+from stackhand.library_systems.builtin.item_locks import LockedItem, lock_item, update_item
 from stackhand.library_systems.builtin.items import ITEM_COLUMNS, OLDEST_OPEN_HOLD_ID
 from stackhand.library_systems.builtin.patrons import load_patron
 from stackhand.library_systems.builtin.scope import INSTITUTION_ID, InstitutionScope, parse_row_id
 from stackhand.library_systems.builtin.tables import (
-    IS_OPEN_OR_CANCELLED_HOLD,
+    IS_CANCELLED_HOLD,
+    IS_ITEM_TO_PULL,
+    IS_OPEN_HOLD,
     BranchRow,
     HoldRow,
     HoldState,
     ItemRow,
 )
 from stackhand.schemas.holds import Hold, HoldPlacement
-from stackhand.schemas.items import ItemStatus
 
-_IS_ON_PULL_LIST = or_(
-    col(HoldRow.state) == HoldState.CANCELLED,
-    and_(col(ItemRow.status) == ItemStatus.AVAILABLE, col(HoldRow.id) == OLDEST_OPEN_HOLD_ID),
-)
+_IS_HOLD_TO_PULL = and_(IS_ITEM_TO_PULL, col(HoldRow.id) == OLDEST_OPEN_HOLD_ID)
 _SELECT_HOLDS = (
     select(
         cast(col(HoldRow.id), String).label("id"),
@@ -43,46 +41,62 @@ _SELECT_HOLDS = (
     .where(col(HoldRow.institution_id) == INSTITUTION_ID)
 )
 _SELECT_HOLD = _SELECT_HOLDS.add_columns(
-    col(HoldRow.state), _IS_ON_PULL_LIST.label("is_on_pull_list")
+    col(HoldRow.state), or_(_IS_HOLD_TO_PULL, IS_CANCELLED_HOLD).label("is_on_pull_list")
 ).where(col(HoldRow.id) == bindparam("hold_id"))
-_SELECT_HOLDS_TO_PULL = _SELECT_HOLDS.where(
-    IS_OPEN_OR_CANCELLED_HOLD, col(ItemRow.branch_id) == bindparam("branch_id"), _IS_ON_PULL_LIST
+_SELECT_BRANCH_HOLDS = _SELECT_HOLDS.where(col(ItemRow.branch_id) == bindparam("branch_id"))
+# Unlike OR, a union uses the partial index of each condition.
+_SELECT_HOLDS_TO_PULL = union_all(
+    _SELECT_BRANCH_HOLDS.where(_IS_HOLD_TO_PULL), _SELECT_BRANCH_HOLDS.where(IS_CANCELLED_HOLD)
 )
 _INSERT_HOLD = insert(HoldRow).on_conflict_do_nothing().returning(col(HoldRow.id))
 _UPDATE_HOLD = update(HoldRow).where(col(HoldRow.id) == bindparam("hold_id"))
+_UPDATE_HAS_OPEN_HOLD = (
+    update(ItemRow)
+    .where(col(ItemRow.id) == bindparam("item_id"))
+    .values(has_open_hold=exists().where(col(HoldRow.item_id) == ItemRow.id, IS_OPEN_HOLD))
+)
 
 
 def place_hold(scope: InstitutionScope, placement: HoldPlacement) -> Hold:
+    pickup_branch_id = resolve_branch_id(scope, placement.pickup_branch_id)
+    patron_id = load_patron(scope, placement.patron_barcode).id
+    locked = lock_item(scope, placement.item_barcode)
     hold_id = scope.execute_write(
         _INSERT_HOLD,
         institution_id=scope.institution.id,
-        pickup_branch_id=resolve_branch_id(scope, placement.pickup_branch_id),
-        patron_id=load_patron(scope, placement.patron_barcode).id,
-        item_id=lock_item(scope, placement.item_barcode).id,
+        item_id=locked.id,
+        patron_id=patron_id,
+        pickup_branch_id=pickup_branch_id,
         hold_type=placement.hold_type,
         external=placement.external,
         staff_note=placement.staff_note or None,
     ).scalar()
     if hold_id is None:
         raise DuplicateHoldError("This patron already has a hold on this item")
+    update_item(scope, locked, has_open_hold=True)
     return _parse_hold(_get_hold_row(scope, str(hold_id)))
 
 
 def cancel_hold(scope: InstitutionScope, hold_id: str) -> Hold:
-    lock_item(scope, _get_hold_row(scope, hold_id).item_barcode)
+    locked = lock_item(scope, _get_hold_row(scope, hold_id).item_barcode)
     # A check-out can have filled the hold before the lock was granted.
     row = _get_hold_row(scope, hold_id)
     if row.state == HoldState.FILLED:
         raise HoldClosedError(f"hold {hold_id} is already filled")
     if row.state == HoldState.OPEN:
         state = HoldState.CANCELLED if row.is_on_pull_list else HoldState.DISMISSED
-        set_hold_state(scope, int(hold_id), state)
+        close_hold(scope, locked, int(hold_id), state)
     return _parse_hold(_get_hold_row(scope, hold_id))
+
+
+def close_hold(scope: InstitutionScope, locked: LockedItem, hold_id: int, state: HoldState) -> None:
+    scope.execute_write(_UPDATE_HOLD, hold_id=hold_id, state=state)
+    scope.execute_write(_UPDATE_HAS_OPEN_HOLD, item_id=locked.id)
 
 
 def dismiss_cancelled_hold(scope: InstitutionScope, hold_id: str) -> None:
     if _get_hold_row(scope, hold_id).state == HoldState.CANCELLED:
-        set_hold_state(scope, int(hold_id), HoldState.DISMISSED)
+        scope.execute_write(_UPDATE_HOLD, hold_id=int(hold_id), state=HoldState.DISMISSED)
 
 
 def list_holds_to_pull(scope: InstitutionScope, branch_id: str) -> list[Hold]:
@@ -95,10 +109,6 @@ def get_hold_to_pull(scope: InstitutionScope, hold_id: str) -> Hold:
     if not row.is_on_pull_list:
         raise HoldClosedError(f"hold {hold_id} is not on a pull list")
     return _parse_hold(row)
-
-
-def set_hold_state(scope: InstitutionScope, hold_id: int, state: HoldState) -> None:
-    scope.execute_write(_UPDATE_HOLD, hold_id=hold_id, state=state)
 
 
 def _get_hold_row(scope: InstitutionScope, hold_id: str) -> Row[Any]:

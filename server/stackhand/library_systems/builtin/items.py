@@ -23,6 +23,7 @@ IS_ITEM_WITH_BARCODE = and_(
     col(ItemRow.institution_id) == INSTITUTION_ID, col(ItemRow.barcode) == bindparam("barcode")
 )
 IS_OPEN_LOAN_OF_ITEM = and_(col(LoanRow.item_id) == ItemRow.id, IS_OPEN_LOAN)
+# Without GROUP BY, the planner can search all holds in id order for the minimum.
 OLDEST_OPEN_HOLD_ID = (
     select(func.min(col(HoldRow.id)))
     .where(col(HoldRow.item_id) == ItemRow.id, IS_OPEN_HOLD)
@@ -44,7 +45,7 @@ ITEM_COLUMNS = (
     col(ItemRow.permanent_location),
     col(ItemRow.temporary_location),
     col(ItemRow.status),
-    OLDEST_OPEN_HOLD_ID.is_not(None).label("has_open_hold"),
+    col(ItemRow.has_open_hold),
     select(col(LoanRow.due_at)).where(IS_OPEN_LOAN_OF_ITEM).correlate(ItemRow).label("due_at"),
 )
 

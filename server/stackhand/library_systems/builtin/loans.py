@@ -14,7 +14,7 @@ from stackhand.errors import (
     PatronBlockedError,
 )
 from stackhand.library_systems.builtin.branches import resolve_branch_id
-from stackhand.library_systems.builtin.holds import set_hold_state
+from stackhand.library_systems.builtin.holds import close_hold
 from stackhand.library_systems.builtin.item_locks import LockedItem, lock_item, update_item
 from stackhand.library_systems.builtin.items import IS_OPEN_LOAN_OF_ITEM, ITEM_COLUMNS, get_item
 from stackhand.library_systems.builtin.patrons import StoredPatron, load_patron
@@ -57,7 +57,7 @@ def create_loan(
     )
     item = update_item(scope, locked, status=ItemStatus.CHECKED_OUT)
     if locked.oldest_hold:
-        set_hold_state(scope, locked.oldest_hold.id, HoldState.FILLED)
+        close_hold(scope, locked, locked.oldest_hold.id, HoldState.FILLED)
         item = get_item(scope, item_barcode)
     return Loan(
         item_barcode=item_barcode,

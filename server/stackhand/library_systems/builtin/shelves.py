@@ -32,9 +32,8 @@ _IS_IN_LOCATION = and_(
     _IS_IN_BRANCH,
     func.coalesce(ItemRow.temporary_location, ItemRow.permanent_location) == bindparam("location"),
 )
-_IS_RELOCATED_FROM_LOCATION = and_(
-    _IS_IN_BRANCH, col(ItemRow.permanent_location) == bindparam("location"), IS_RELOCATED_ITEM
-)
+_HAS_PERMANENT_LOCATION = col(ItemRow.permanent_location) == bindparam("location")
+_IS_RELOCATED_FROM_LOCATION = and_(_IS_IN_BRANCH, _HAS_PERMANENT_LOCATION, IS_RELOCATED_ITEM)
 _IS_AVAILABLE = col(ItemRow.status) == ItemStatus.AVAILABLE
 
 _SELECT_FOLLOWING = (
@@ -56,9 +55,12 @@ _SELECT_LOCATION_ITEMS = (
     .order_by("normalized_call_number", "barcode")
     .limit(bindparam("limit"))
 )
-_COUNT_LOCATION_ITEMS = select(
-    select(func.count()).where(_IS_IN_LOCATION).scalar_subquery()
-    + select(func.count()).where(_IS_RELOCATED_FROM_LOCATION).scalar_subquery()
+_COUNT_IN_BRANCH = select(func.count()).where(_IS_IN_BRANCH)
+# Three disjoint ranges of `ix_item_locations` and `ix_item_relocated_shelf_order`.
+_COUNT_LOCATION_ITEMS = union_all(
+    _COUNT_IN_BRANCH.where(_HAS_PERMANENT_LOCATION, col(ItemRow.temporary_location).is_(None)),
+    _COUNT_IN_BRANCH.where(_HAS_PERMANENT_LOCATION, IS_RELOCATED_ITEM),
+    _COUNT_IN_BRANCH.where(col(ItemRow.temporary_location) == bindparam("location")),
 )
 
 
@@ -96,10 +98,12 @@ def list_location_items(
     return ItemPage(
         page_items,
         next_cursor=encode_cursor(_get_position(page_items[-1])) if has_next_page else None,
-        total_count=None
-        if cursor
-        else scope.execute_query(_COUNT_LOCATION_ITEMS, **shelf).scalar(),
+        total_count=None if cursor else _count_location_items(scope, shelf),
     )
+
+
+def _count_location_items(scope: InstitutionScope, shelf: dict[str, object]) -> int:
+    return sum(scope.execute_query(_COUNT_LOCATION_ITEMS, **shelf).scalars())
 
 
 def _get_position(item: Item) -> _ShelfPosition:

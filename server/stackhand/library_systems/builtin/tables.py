@@ -18,9 +18,10 @@ CODE_POINT_TEXT = Text(collation="C")
 # Predicates of partial indexes. A query uses such an index only if it repeats the predicate with
 # literal values.
 IS_RELOCATED_ITEM = text("temporary_location <> permanent_location")
+IS_ITEM_TO_PULL = text("has_open_hold AND status = 'available'")
 IS_OPEN_LOAN = text("returned_at IS NULL")
 IS_OPEN_HOLD = text("state = 'open'")
-IS_OPEN_OR_CANCELLED_HOLD = text("state IN ('open', 'cancelled')")
+IS_CANCELLED_HOLD = text("state = 'cancelled'")
 
 
 class HoldState(StrEnum):
@@ -114,6 +115,8 @@ class ItemRow(SQLModel, table=True):
             "barcode",
             postgresql_where=IS_RELOCATED_ITEM,
         ),
+        Index("ix_item_locations", "branch_id", "temporary_location", "permanent_location"),
+        Index("ix_item_to_pull", "branch_id", postgresql_where=IS_ITEM_TO_PULL),
         Index("ix_item_search_call_number", "search_call_number", "institution_id", "format"),
     )
 
@@ -134,6 +137,8 @@ class ItemRow(SQLModel, table=True):
     permanent_location: str = Field(sa_type=CODE_POINT_TEXT)
     temporary_location: str | None = Field(default=None, sa_type=CODE_POINT_TEXT)
     status: ItemStatus = Field(default=ItemStatus.AVAILABLE, sa_type=create_enum_type(ItemStatus))
+    # Derived from the hold table, so that a pull list reads only the items that it shows.
+    has_open_hold: bool = Field(default=False, sa_column_kwargs={"server_default": "false"})
 
 
 class PatronRow(SQLModel, table=True):
@@ -176,7 +181,7 @@ class HoldRow(SQLModel, table=True):
             unique=True,
             postgresql_where=IS_OPEN_HOLD,
         ),
-        Index("ix_hold_to_pull", "institution_id", postgresql_where=IS_OPEN_OR_CANCELLED_HOLD),
+        Index("ix_hold_cancelled", "institution_id", postgresql_where=IS_CANCELLED_HOLD),
     )
 
     id: int = Field(default=None, primary_key=True)

@@ -90,6 +90,7 @@ def create_item_table() -> None:
         sa.Column("permanent_location", CODE_POINT_TEXT, nullable=False),
         sa.Column("temporary_location", CODE_POINT_TEXT),
         sa.Column("status", sa.String, nullable=False),
+        sa.Column("has_open_hold", sa.Boolean, nullable=False, server_default="false"),
         sa.UniqueConstraint("barcode", "institution_id", name="uq_item_barcode"),
         sa.ForeignKeyConstraint(
             ["branch_id", "permanent_location"], location_key, name="fk_item_permanent_location"
@@ -99,6 +100,12 @@ def create_item_table() -> None:
         ),
         sa.Index("ix_item_catalog_record_id", "catalog_record_id"),
         sa.Index("ix_item_search_call_number", "search_call_number", "institution_id", "format"),
+        sa.Index("ix_item_locations", "branch_id", "temporary_location", "permanent_location"),
+        sa.Index(
+            "ix_item_to_pull",
+            "branch_id",
+            postgresql_where=sa.text("has_open_hold AND status = 'available'"),
+        ),
         sa.Index(
             "ix_item_shelf_order",
             "branch_id",
@@ -160,9 +167,7 @@ def create_circulation_tables() -> None:
             postgresql_where=sa.text("state = 'open'"),
         ),
         sa.Index(
-            "ix_hold_to_pull",
-            "institution_id",
-            postgresql_where=sa.text("state IN ('open', 'cancelled')"),
+            "ix_hold_cancelled", "institution_id", postgresql_where=sa.text("state = 'cancelled'")
         ),
     )
 

@@ -35,6 +35,16 @@ def test_placed_hold_has_its_details(hold):
     assert details == ("Science", "specialRequest", True, "Fragile binding", "Middlemarch")
 
 
+def test_placed_hold_marks_the_item(system, item, hold):
+    assert system.get_item(item.barcode).has_open_hold
+
+
+def test_cancelling_only_hold_unmarks_the_item(system, item, hold):
+    system.cancel_hold(hold.id)
+
+    assert not system.get_item(item.barcode).has_open_hold
+
+
 def test_duplicate_hold_is_refused(system, hold, placement):
     with pytest.raises(DuplicateHoldError):
         system.place_hold(placement)
