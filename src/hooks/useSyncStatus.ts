@@ -7,7 +7,7 @@ import {useSyncState} from './useSyncState';
 type SyncStatus = Appearance & {
   shortTitle: string;
   title: string;
-  detail: string;
+  detail: string | undefined;
 };
 
 /** Describes the state of the sync queue to the user. */
@@ -47,10 +47,13 @@ export function useSyncStatus(): SyncStatus {
       icon: 'cloud-sync-outline',
       shortTitle: t('sync.syncing'),
       title: t('sync.syncingWork', {work}),
-      detail: t('sync.progress', {
-        done: syncQueue.sentCount,
-        total: syncQueue.sentCount + pendingCount,
-      }),
+      detail:
+        scanCount > 0
+          ? t('sync.progress', {
+              done: syncQueue.sentScanCount,
+              total: syncQueue.sentScanCount + scanCount,
+            })
+          : undefined,
     };
   }
   if (operations.rejectedOperations.size > 0) {

@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {type ReactNode, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, type TextInput} from 'react-native';
+import {Keyboard, Platform, type TextInput} from 'react-native';
 import {typography} from '../../theme';
 import {IconButton} from '../ui/IconButton';
 import {InputFrame} from '../ui/InputFrame';
@@ -10,19 +10,13 @@ type Props = {
   onSubmitBarcode: (barcode: string) => void;
   /** False beside the camera, where the field is the secondary way to scan. */
   isProminent: boolean;
-  /** The field takes the focus back whenever this value changes. */
-  focusKey: string;
 };
 
 /**
  * Manual entry. The field keeps the focus, because a Bluetooth scanner types into it, and shows
  * the on-screen keyboard only after a tap. It is uncontrolled, so that fast input loses no key.
  */
-export function BarcodeInput({
-  onSubmitBarcode,
-  isProminent,
-  focusKey,
-}: Props): ReactNode {
+export function BarcodeInput({onSubmitBarcode, isProminent}: Props): ReactNode {
   const {t} = useTranslation();
   const isScreenFocused = useIsFocused();
   const inputRef = useRef<TextInput>(null);
@@ -41,12 +35,10 @@ export function BarcodeInput({
   }, [isScreenFocused, showsKeyboard]);
 
   useEffect(() => {
-    if (isScreenFocused) {
-      inputRef.current?.focus();
+    // Only Android lets the user hide the keyboard. iOS also emits this event on a refocus.
+    if (Platform.OS !== 'android') {
+      return;
     }
-  }, [isScreenFocused, focusKey]);
-
-  useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidHide', () =>
       setShowsKeyboard(false),
     );

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDebounce} from 'use-debounce';
 import {
@@ -24,6 +24,11 @@ export function ScanNotices({
   const {t} = useTranslation();
   const {failures, waitingCount, submitBarcode, dismissFailure} = processor;
   const [isSlow] = useDebounce(waitingCount > 0, PROGRESS_DELAY_MS);
+  // Earlier failures are collapsed, so that they do not push the current result out of view.
+  const [expandedFailureId, setExpandedFailureId] = useState<string>();
+  const visibleFailures =
+    failures[0]?.id === expandedFailureId ? failures : failures.slice(0, 1);
+  const hiddenCount = failures.length - visibleFailures.length;
   return (
     <>
       {isSlow && waitingCount > 0 && (
@@ -33,7 +38,7 @@ export function ScanNotices({
           message={t('scanner.waiting', {count: waitingCount})}
         />
       )}
-      {failures.map(({id, barcode, error}) => (
+      {visibleFailures.map(({id, barcode, error}) => (
         <ScanResult key={id}>
           <Notice
             tone={isInformational(error) ? 'warning' : 'error'}
@@ -55,6 +60,16 @@ export function ScanNotices({
           />
         </ScanResult>
       ))}
+      {hiddenCount > 0 && (
+        <Notice
+          tone="error"
+          message={t('scanner.moreFailures', {count: hiddenCount})}
+          action={{
+            label: t('sync.review'),
+            onPress: () => setExpandedFailureId(failures[0]?.id),
+          }}
+        />
+      )}
     </>
   );
 }

@@ -75,7 +75,6 @@ export function Scanner({
     <BarcodeInput
       onSubmitBarcode={processor.submitBarcode}
       isProminent={!hasCamera}
-      focusKey={[hasAlert, processor.failures.length, hint].join()}
     />
   );
 
@@ -135,7 +134,12 @@ export function Scanner({
 
   return (
     <View style={styles.screen}>
-      {hasCamera ? cameraLayout : manualLayout}
+      <View
+        importantForAccessibility={hasAlert ? 'no-hide-descendants' : 'auto'}
+        collapsable={false}
+        style={styles.screen}>
+        {hasCamera ? cameraLayout : manualLayout}
+      </View>
       {alert}
       <LeaveConfirmation
         isRequired={processor.waitingCount > 0}

@@ -68,7 +68,7 @@ const useStyles = makeStyles(({colors, spacing}) => ({
   button: {
     minHeight: CONTROL_HEIGHT,
     paddingVertical: spacing.xs,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.lg,
     gap: spacing.sm,
   },
   secondary: {
@@ -76,7 +76,7 @@ const useStyles = makeStyles(({colors, spacing}) => ({
     borderColor: colors.divider,
     backgroundColor: colors.card,
   },
-  pill: {minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.lg},
+  pill: {minHeight: MIN_TOUCH_SIZE},
   // Equal widths while the titles fit; a longer title takes more, then wraps to its own line.
   expanded: {flexGrow: 1, flexShrink: 1, minWidth: '40%'},
   disabled: {backgroundColor: colors.field, borderColor: colors.field},

@@ -1,7 +1,14 @@
 import {makeStyles} from '@rneui/themed';
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {radius, spacing} from '../../theme';
 import {IconButton} from './IconButton';
@@ -9,10 +16,15 @@ import {Row} from './Stack';
 import {Text} from './Text';
 
 /** The rounded surface at the bottom of the screen, clear of the home indicator. */
-export function SheetSurface({children}: PropsWithChildren): ReactNode {
+export function SheetSurface({
+  style,
+  children,
+}: PropsWithChildren<{style?: ViewStyle}>): ReactNode {
   const styles = useStyles();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
-  return <View style={[styles.surface, {paddingBottom}]}>{children}</View>;
+  return (
+    <View style={[styles.surface, {paddingBottom}, style]}>{children}</View>
+  );
 }
 
 type Props = PropsWithChildren<{
@@ -41,7 +53,7 @@ export function Sheet({title, onClose, footer, children}: Props): ReactNode {
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
-        <SheetSurface>
+        <SheetSurface style={styles.modalSurface}>
           <Row style={styles.header}>
             <Text role="heading" variant="heading">
               {title}
@@ -77,6 +89,10 @@ const useStyles = makeStyles(({colors}) => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,
+  },
+  modalSurface: {
+    backgroundColor: colors.background,
+    boxShadow: `0 -1px 0 ${colors.divider}`,
   },
   header: {
     justifyContent: 'space-between',

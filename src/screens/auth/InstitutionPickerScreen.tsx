@@ -22,22 +22,14 @@ import {Touchable} from '../../components/ui/Touchable';
 import {useAuthentication} from '../../context/StaffSessionContext';
 import type {RootStackParamList, ScreenProps} from '../../navigation/types';
 import {radius, spacing, type Tone} from '../../theme';
-import {sumNumbers} from '../../utils/arrays';
 
 const AVATAR_TONES: Tone[] = [
-  'info',
   'success',
   'transit',
   'warning',
+  'info',
   'neutral',
 ];
-
-function getAvatarTone(name: string): Tone | undefined {
-  return AVATAR_TONES[
-    sumNumbers([...name].map(letter => letter.charCodeAt(0))) %
-      AVATAR_TONES.length
-  ];
-}
 
 export function InstitutionPickerScreen({
   navigation,
@@ -55,14 +47,14 @@ export function InstitutionPickerScreen({
   });
   const institutions = institutionsQuery.data;
 
-  const renderRow = ({
-    id,
-    name,
-  }: RootStackParamList['SignIn']['institution']): ReactNode => (
+  const renderRow = (
+    {id, name}: RootStackParamList['SignIn']['institution'],
+    tone?: Tone,
+  ): ReactNode => (
     <ListRow
       key={id}
       title={name}
-      leading={<Avatar name={name} tone={getAvatarTone(name)} />}
+      leading={<Avatar name={name} tone={tone} />}
       hasChevron
       onPress={() => navigation.navigate('SignIn', {institution: {id, name}})}
     />
@@ -118,7 +110,14 @@ export function InstitutionPickerScreen({
             title={t(
               query === '' ? 'institutions.all' : 'institutions.matches',
             )}>
-            <ListCard>{institutions.map(renderRow)}</ListCard>
+            <ListCard>
+              {institutions.map((institution, index) =>
+                renderRow(
+                  institution,
+                  AVATAR_TONES[index % AVATAR_TONES.length],
+                ),
+              )}
+            </ListCard>
           </Section>
         )}
         <Touchable

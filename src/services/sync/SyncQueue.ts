@@ -33,8 +33,8 @@ function applyScanEntry(scan: Scan, entry: ScanEntry, isLate: boolean): Scan {
 /** Uploads one account's pending operations in order, and retries with backoff. */
 export class SyncQueue {
   isSending = false;
-  /** Operations acknowledged since the queue was last empty. */
-  sentCount = 0;
+  /** Scans acknowledged since the queue was last empty. */
+  sentScanCount = 0;
   /** The error of the last attempt, if it failed. */
   lastError: AppError | undefined;
   private isEnabled = false;
@@ -88,7 +88,7 @@ export class SyncQueue {
         this.failureCount = 0;
         this.lastError = undefined;
       }
-      this.sentCount = 0;
+      this.sentScanCount = 0;
     } catch (error) {
       this.scheduleRetry(convertToAppError(error));
     }
@@ -150,7 +150,6 @@ export class SyncQueue {
     } else {
       await this.runUpload([firstOperation], async () => {
         await this.uploader.uploadOperation(firstOperation);
-        this.sentCount += 1;
         await this.stores.operations.removeOperations([firstOperation]);
       });
     }
@@ -192,7 +191,7 @@ export class SyncQueue {
         acknowledgedScans.push(acknowledgedScan);
       }
     }
-    this.sentCount += acknowledgedScans.length;
+    this.sentScanCount += acknowledgedScans.length;
     await this.stores.operations.saveOperations(acknowledgedScans);
   }
 

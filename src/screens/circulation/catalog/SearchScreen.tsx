@@ -62,7 +62,12 @@ function SearchResults({
       </ScrollContent>
     );
   }
-  if (!isOnline || !firstPage) {
+  // The previous query's results stay during a search, but not its "No titles found".
+  if (
+    !isOnline ||
+    !firstPage ||
+    (query.isPlaceholderData && firstPage.records.length === 0)
+  ) {
     return (
       <ScrollContent>
         <QueryFallback query={query} offlineTitle={t('offline.search')} />

@@ -17,6 +17,7 @@ import {
   type AppliedChange,
   useChangeLocation,
 } from '../../../hooks/useChangeLocation';
+import type {ScreenProps} from '../../../navigation/types';
 import type {LocationChange} from '../../../types/api';
 import {LocationEditor} from './LocationEditor';
 
@@ -64,7 +65,9 @@ function AppliedChangeRow({
   );
 }
 
-export function ChangeLocationScreen(): ReactNode {
+export function ChangeLocationScreen({
+  navigation,
+}: ScreenProps<'ChangeLocation'>): ReactNode {
   const {t} = useTranslation();
   const {selectedBranch} = useBranches();
   const {
@@ -108,6 +111,15 @@ export function ChangeLocationScreen(): ReactNode {
         title: t('changeLocation.scanItem'),
         message: t('changeLocation.guidance'),
       }}
+      footer={
+        appliedChanges.length > 0 && (
+          <Button
+            title={t('common.done')}
+            onPress={() => processor.runWhenIdle(navigation.goBack)}
+            isExpanded
+          />
+        )
+      }
       notices={<OfflineNotice message={t('offline.changeLocation')} />}>
       {appliedChanges.length > 0 &&
         appliedChanges.map(applied => (

@@ -85,11 +85,17 @@ export function HoldList({
             <ListRow
               isFlush
               title={title}
-              detail={`${t('pullLists.progress', {done: counts.pulled, total: counts.open})} · ${updateTime}`}
+              detail={t('pullLists.progress', {
+                done: counts.pulled,
+                total: counts.open,
+              })}
               leading={<Avatar icon="map-marker-outline" />}
               trailing={<Icon name="chevron-down" color="info" />}
-              onPress={onChangeLocation}
-            />
+              onPress={onChangeLocation}>
+              <Text variant="caption" color="secondaryText">
+                {t('pullLists.updated', {time: updateTime})}
+              </Text>
+            </ListRow>
           </Column>
           <IconButton
             icon="refresh"

@@ -14,8 +14,8 @@ export function SyncStatusCard(): ReactNode {
   const isOnline = useIsOnline();
   const {operations, syncQueue} = useSyncState();
   const {icon, tone, title, detail} = useSyncStatus();
-  const pendingCount = operations.pendingOperations.size;
-  const canSync = isOnline && pendingCount > 0;
+  const pendingScanCount = operations.pendingScans.size;
+  const canSync = isOnline && operations.pendingOperations.size > 0;
   return (
     <Card>
       <ListRow
@@ -35,10 +35,10 @@ export function SyncStatusCard(): ReactNode {
           )
         }
       />
-      {canSync && (
+      {isOnline && pendingScanCount > 0 && (
         <ProgressBar
-          segments={[{tone: 'info', count: syncQueue.sentCount}]}
-          totalCount={syncQueue.sentCount + pendingCount}
+          segments={[{tone: 'info', count: syncQueue.sentScanCount}]}
+          totalCount={syncQueue.sentScanCount + pendingScanCount}
         />
       )}
     </Card>

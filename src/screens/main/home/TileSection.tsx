@@ -73,7 +73,7 @@ const useStyles = makeStyles(({colors, spacing}) => ({
   row: {alignItems: 'stretch'},
   tile: {flex: 1},
   card: {flexGrow: 1, padding: 14},
-  title: {fontSize: 15},
+  title: {fontSize: 15, marginRight: -spacing.sm},
   iconRow: {alignItems: 'flex-start', justifyContent: 'space-between'},
   count: {
     paddingHorizontal: spacing.sm,

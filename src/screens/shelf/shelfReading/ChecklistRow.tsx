@@ -83,7 +83,6 @@ export const ChecklistRow = memo(function ChecklistRowContent({
         barcode={item.barcode}
         titleColor="secondaryText"
         trailing={<StatusBadge status={item.status} />}
-        style={styles.skippedRow}
       />
     );
   }
@@ -124,5 +123,4 @@ const useStyles = makeStyles(({colors, spacing}) => ({
     borderLeftColor: colors.primary,
     paddingLeft: spacing.lg - NEXT_INDICATOR_WIDTH,
   },
-  skippedRow: {backgroundColor: colors.field},
 }));
