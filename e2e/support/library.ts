@@ -1,6 +1,6 @@
 import {execFileSync} from 'node:child_process';
 import {randomBytes, randomUUID} from 'node:crypto';
-import {PYTHON} from '../../scripts/support/commands';
+import {PYTHON, STACKHAND} from '../../scripts/support/commands';
 import type {components} from '../../src/types/api.generated';
 import {getServerEnvironment} from './serviceUrls';
 
@@ -102,4 +102,13 @@ export async function createLibrary(
     encoding: 'utf8',
   });
   return {id, name, staff, ...JSON.parse(output)};
+}
+
+/** Runs the `stackhand` command on the test database, and returns its standard output. */
+export function runServerCommand(...commandArguments: string[]): string {
+  return execFileSync(STACKHAND, commandArguments, {
+    env: getServerEnvironment(),
+    encoding: 'utf8',
+    stdio: 'pipe',
+  });
 }
