@@ -27,6 +27,8 @@ def configure_logging() -> None:
     handler.setFormatter(RedactingFormatter(LOG_FORMAT))
     logging.basicConfig(handlers=[handler], level=logging.WARNING)
     logging.getLogger("stackhand").setLevel(logging.INFO)
+    # During a broker outage, this logger warns with five stack traces a second.
+    logging.getLogger("celery.worker.consumer.consumer").setLevel(logging.ERROR)
     for name in DISABLED_LOGGERS:
         logging.getLogger(name).disabled = True
 

@@ -27,14 +27,23 @@ class TaskName(StrEnum):
 def get_celery_app() -> Celery:
     database_broker_url = f"sqla+{get_database_url().render_as_string(hide_password=False)}"
     app = Celery("stackhand", broker=get_settings().broker_url or database_broker_url)
-    app.conf.update(broker_connection_max_retries=None, task_ignore_result=True)
+    app.conf.update(
+        broker_connection_max_retries=None,
+        broker_transport_options={"pool_pre_ping": True},
+        task_ignore_result=True,
+        worker_cancel_long_running_tasks_on_connection_loss=True,
+    )
     return app
 
 
 def enqueue_task(task_name: TaskName) -> None:
     """Ask the worker to run the task now. Call this after the job's row is committed."""
+    app = get_celery_app()
     try:
-        get_celery_app().send_task(task_name.value)
+        # A long-lived producer of the database broker stays disconnected after an outage.
+        with app.connection_for_write() as connection:
+            connection.ensure_connection(max_retries=0)
+            app.send_task(task_name.value, connection=connection, retry=False)
     except Exception:
         # The exception class depends on the broker. The job is stored, so the request succeeded.
         logger.exception("task %s was not published; it runs at its next interval", task_name)

@@ -1,12 +1,12 @@
-"""The background worker: Celery with a thread pool and an embedded scheduler."""
+"""The background worker: Celery with a thread pool, and the schedule of its tasks."""
 
 import logging
+import time
 from collections.abc import Callable
 from datetime import timedelta
 from threading import Lock, Thread
 
 from celery import signals
-from celery.beat import Scheduler, Service
 
 from stackhand.logs import configure_logging
 from stackhand.services.imports import run_pending_imports
@@ -40,12 +40,11 @@ SCHEDULED_TASKS: list[tuple[TaskName, Callable[[], None], timedelta]] = [
 def run_worker() -> None:
     """Run the tasks until SIGINT or SIGTERM. Several workers can share one database."""
     app = get_celery_app()
-    for task_name, function, interval in SCHEDULED_TASKS:
-        task = app.task(name=task_name.value)(function)
-        app.add_periodic_task(interval.total_seconds(), task.s(), name=task_name.value)
+    for task_name, function, _ in SCHEDULED_TASKS:
+        app.task(name=task_name.value)(function)
     signals.setup_logging.connect(_set_up_logging)
     signals.task_failure.connect(_log_task_failure)
-    signals.worker_ready.connect(_start_scheduler)
+    signals.worker_ready.connect(_start_schedules)
     app.worker_main(["--quiet", "worker", "--pool=threads", f"--concurrency={THREAD_COUNT}"])
 
 
@@ -57,10 +56,14 @@ def _log_task_failure(task_id: str, exception: Exception, **_signal_arguments: o
     logger.error("task %s failed", task_id, exc_info=exception)
 
 
-def _start_scheduler(**_signal_arguments: object) -> None:
-    """Run each task now, for the jobs that became due during a restart, and then periodically."""
-    for task_name, _, _ in SCHEDULED_TASKS:
-        enqueue_task(task_name)
-    service = Service(get_celery_app(), scheduler_cls=Scheduler)
-    Thread(target=service.start, name="scheduler", daemon=True).start()
+def _start_schedules(**_signal_arguments: object) -> None:
+    """Celery beat is not used: with the database broker, it stops publishing after an outage."""
+    for task_name, _, interval in SCHEDULED_TASKS:
+        Thread(target=_enqueue_periodically, args=(task_name, interval), daemon=True).start()
     logger.info("worker is ready")
+
+
+def _enqueue_periodically(task_name: TaskName, interval: timedelta) -> None:
+    while True:
+        enqueue_task(task_name)
+        time.sleep(interval.total_seconds())

@@ -3,7 +3,7 @@
 from tests.support.api_requests import get_delivery_state, request_email
 from tests.support.concurrency import TIMEOUT_SECONDS, wait_until
 from tests.support.operations import IMPORT_REQUEST, send_request
-from tests.support.postgres import drop_database_connections
+from tests.support.postgres import simulate_database_outage
 
 
 def wait_until_sent(client, receipt_path):
@@ -26,12 +26,13 @@ def test_email_survives_an_smtp_outage_and_a_killed_worker(
     assert len(smtp_server.messages) == 1
 
 
-def test_worker_continues_after_dropped_database_connections(
+def test_worker_continues_after_a_database_outage(
     processes, staff_client, receipt_path, smtp_server, monkeypatch
 ):
-    processes.start_worker()
-    drop_database_connections()
-    # Without the API's message, delivery depends on the worker's scheduler as well.
+    worker = processes.start_worker()
+    with simulate_database_outage():
+        wait_until(lambda: "was not published" in worker.read_log())
+    # Without the API's message, delivery depends on the worker's schedule as well.
     monkeypatch.setattr("stackhand.services.receipts.enqueue_task", lambda _task_name: None)
 
     request_email(staff_client, receipt_path)
