@@ -1,6 +1,8 @@
 """Delivery of one message to the operator's SMTP server."""
 
 import asyncio
+from email.message import Message
+from typing import cast
 
 from aiosmtplib import SMTPDataError, SMTPException, SMTPNotSupported, SMTPRecipientsRefused
 from fastapi_mail import (
@@ -10,6 +12,7 @@ from fastapi_mail import (
     MessageType,
     MultipartSubtypeEnum,
 )
+from fastapi_mail.connection import Connection
 from fastapi_mail.errors import ConnectionErrors
 from pydantic import NameEmail, validate_email
 
@@ -29,7 +32,7 @@ class MailError(Exception):
 
 def send_mail(*, sender_name: str, recipient: str, subject: str, text: str, html: str) -> None:
     """Send a multipart/alternative message; raise MailError."""
-    mailer = FastMail(_build_connection_config())
+    config = _build_connection_config()
     try:
         _, address = validate_email(recipient)
         # Mail clients show the last alternative that they support, so the text part comes first.
@@ -42,9 +45,19 @@ def send_mail(*, sender_name: str, recipient: str, subject: str, text: str, html
             alternative_body=html,
             multipart_subtype=MultipartSubtypeEnum.alternative,
         )
-        asyncio.run(asyncio.wait_for(mailer.send_message(message), SEND_TIMEOUT_SECONDS))
+        asyncio.run(asyncio.wait_for(_send_message(config, message), SEND_TIMEOUT_SECONDS))
     except (ConnectionErrors, SMTPException, OSError, ValueError) as error:
         raise MailError(error, is_permanent=_is_permanent(error)) from error
+
+
+async def _send_message(config: ConnectionConfig, schema: MessageSchema) -> None:
+    message = cast(Message, await FastMail(config).get_message(schema))
+    # fastapi-mail labels its multipart containers as base64, which RFC 2045 forbids.
+    for part in message.walk():
+        if part.is_multipart():
+            del part["Content-Transfer-Encoding"]
+    async with Connection(config) as connection:
+        await connection.session.send_message(message)
 
 
 def _is_permanent(error: Exception) -> bool:

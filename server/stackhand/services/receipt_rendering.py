@@ -32,6 +32,7 @@ def render_receipt(
 ) -> RenderedReceipt:
     """Render `loans`. The receipt does not name the patron, because slips get left in books."""
     texts = RECEIPT_TEXTS[language]
+    heading = texts.one_item if len(loans) == 1 else texts.several_items
     time_zone = ZoneInfo(institution.time_zone)
 
     def format_local_date(instant: datetime) -> str:
@@ -43,9 +44,7 @@ def render_receipt(
         "institution_name": institution.name,
         "branch_name": branch_name,
         "checked_out_at": max(loan.created_at for loan in loans),
-        "heading": texts.one_item
-        if len(loans) == 1
-        else texts.several_items.format(count=len(loans)),
+        "heading": heading.format(count=len(loans)),
         "loans": loans,
         "format_date": format_local_date,
     }

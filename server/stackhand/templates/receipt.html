@@ -18,7 +18,7 @@
       .header, .content { padding: 0 0 20px !important; }
     }
     {# Receipt printers with 58 mm or 80 mm paper rolls. #}
-    @media print and (max-width: 80mm) {
+    @media print and (max-width: 90mm) {
       body { zoom: 0.75; }
     }
   </style>

@@ -39,6 +39,14 @@ def test_email_has_the_text_and_then_the_printed_html(staff_client, receipt_path
     ]
 
 
+def test_email_is_valid_mime(staff_client, receipt_path, smtp_server):
+    request_email(staff_client, receipt_path)
+
+    send_due_emails()
+
+    assert [defect for part in smtp_server.messages[0].walk() for defect in part.defects] == []
+
+
 def test_email_headers_name_the_institution(staff_client, receipt_path, smtp_server):
     request_email(staff_client, receipt_path)
 
