@@ -1,6 +1,23 @@
+import os
+import subprocess
+
 from stackhand.api.database_sessions import MAX_OPEN_SESSIONS
 from tests.factories import create_item
-from tests.support.concurrency import map_concurrently
+from tests.support.concurrency import TIMEOUT_SECONDS, map_concurrently
+from tests.support.processes import STACKHAND_COMMAND, find_free_port
+
+
+def test_server_does_not_start_with_a_weak_secret_key(database_url):
+    result = subprocess.run(
+        [STACKHAND_COMMAND, "run-server", f"--port={find_free_port()}"],
+        env=os.environ | {"DATABASE_URL": database_url, "SECRET_KEY": "weak"},
+        capture_output=True,
+        text=True,
+        timeout=TIMEOUT_SECONDS,
+    )
+
+    assert result.returncode != 0
+    assert "SECRET_KEY must have" in result.stderr
 
 
 def test_large_response_is_compressed(session, staff_client, branch):

@@ -13,7 +13,7 @@ logger = logging.getLogger(__name__)
 
 
 class RequestLogMiddleware:
-    """Assigns a request id, logs one line per request, and answers unhandled exceptions."""
+    """Logs each request under an id, sets common headers, and answers unhandled exceptions."""
 
     def __init__(self, app: ASGIApp) -> None:
         self._app = app

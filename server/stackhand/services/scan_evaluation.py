@@ -32,19 +32,18 @@ def evaluate_scans(
     entries = []
     for scan in scans:
         item = find_by_barcode(items, scan.barcode)
-        if not (item and _finds_missing_item(work_session, scan, item)):
+        needs_clearing = item is not None and _is_missing_item_found(work_session, scan, item)
+        if item and needs_clearing and (cleared_item := _clear_missing_status(context, item)):
+            items[item.barcode] = cleared_item
+            entries.append(_build_entry(work_session, scan, cleared_item, ClearedStatus.MISSING))
+        else:
             entries.append(_build_entry(work_session, scan, item))
-            continue
-        cleared_item = _clear_missing_status(context, item)
-        items[item.barcode] = cleared_item or item
-        cleared_status = ClearedStatus.MISSING if cleared_item else None
-        entries.append(_build_entry(work_session, scan, items[item.barcode], cleared_status))
-        if context.library_system.is_remote:
+        if needs_clearing and context.library_system.is_remote:
             break
     return entries
 
 
-def _finds_missing_item(work_session: WorkSessionRow, scan: ScanSubmission, item: Item) -> bool:
+def _is_missing_item_found(work_session: WorkSessionRow, scan: ScanSubmission, item: Item) -> bool:
     return (
         item.status is ItemStatus.MISSING
         and work_session.kind is WorkSessionKind.SHELF_READING

@@ -71,6 +71,15 @@ def test_unsigned_token_is_refused(client, staff_client):
     assert get_branches_status(client, jwt.encode(claims, None, "none")) == 401
 
 
+@pytest.mark.parametrize(
+    "token", [b"\xe9", b"a.b.c", b"W1tb" * 3000 + b".e30.AA"], ids=["latin-1", "short", "nested"]
+)
+def test_malformed_token_is_refused(client, token):
+    response = client.get("/branches", headers={"Authorization": b"Bearer " + token})
+
+    assert get_error(response) == (401, "token_invalid")
+
+
 def test_sign_out_keeps_the_users_other_sessions(client, account):
     tokens = [post_sign_in(client, account).json()["token"] for _ in range(2)]
 
