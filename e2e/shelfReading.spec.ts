@@ -10,20 +10,26 @@ import {
 import {buildItem, buildItems} from './support/builders';
 import {expect, test} from './support/fixtures';
 
-test('acceptance 8: a count of 1001 is refused and 1000 is accepted', async ({
-  page,
-  createLibrary,
-}) => {
-  await signIn(page, await createLibrary({items: buildItems(1_010)}));
-  await pressButton(page, 'Shelf Reading');
-  await typeBarcodes(page, '1');
+test.describe('acceptance 8: the shelf reading limit', () => {
+  test.beforeEach(async ({page, createLibrary}) => {
+    await signIn(page, await createLibrary({items: buildItems(1_010)}));
+    await pressButton(page, 'Shelf Reading');
+    await typeBarcodes(page, '1');
+  });
 
-  await page.getByLabel('Number of items').fill('1001');
-  await expect(getText(page, 'Enter a number from 1 to 1,000')).toBeVisible();
+  test('refuses 1001', async ({page}) => {
+    await page.getByLabel('Number of items').fill('1001');
 
-  await page.getByLabel('Number of items').fill('1000');
-  await pressButton(page, 'Load list');
-  await expect(getCount(page, 'To check: 1,000')).toBeVisible();
+    await expect(getText(page, 'Enter a number from 1 to 1,000')).toBeVisible();
+  });
+
+  test('accepts 1000', async ({page}) => {
+    await page.getByLabel('Number of items').fill('1000');
+
+    await pressButton(page, 'Load list');
+
+    await expect(getCount(page, 'To check: 1,000')).toBeVisible();
+  });
 });
 
 test('acceptance 9: the Out-of-Order card names the correct neighbor', async ({

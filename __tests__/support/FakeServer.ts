@@ -52,6 +52,7 @@ export class FakeServer {
   deliveryState: Receipt['deliveryState'] = 'sent';
   pageSize = 1_000;
   isReachable = true;
+  latencyMs = 0;
   readonly requests: RecordedRequest[] = [];
   private faults: {
     routePattern: RegExp;
@@ -77,6 +78,9 @@ export class FakeServer {
   }
 
   readonly adapter: AxiosAdapter = async config => {
+    if (this.latencyMs > 0) {
+      await new Promise<void>(resolve => setTimeout(resolve, this.latencyMs));
+    }
     const response = {status: 200, statusText: '', headers: {}, config};
     try {
       return {...response, data: this.handleRequest(config)};

@@ -115,10 +115,13 @@ export const ROUTES: Record<string, RouteHandler> = {
       params.cursor,
     ),
   'GET /items/:id': (server, {id}) => getItem(server, id),
-  'GET /items/:id/neighbors': server => ({
-    previous: server.items[0],
-    next: null,
-  }),
+  'GET /items/:id/neighbors': (server, {id}) => {
+    const index = server.items.indexOf(getItem(server, id));
+    return {
+      previous: server.items[index - 1] ?? null,
+      next: server.items[index + 1] ?? null,
+    };
+  },
   'PATCH /items/:id/location': (server, {id, body}) =>
     Object.assign(getItem(server, id), body),
   'GET /shelf-list': (server, {params}) => {

@@ -49,7 +49,7 @@ export async function renderApp({
   if (staffSession) {
     await writeAuthentication({
       staffSession: buildStaffSession(staffSession),
-      username: 'maya',
+      user: {...buildStaffSession(staffSession), username: 'maya'},
       lastInstitution: {id: 'riverbend', name: 'Riverbend Library'},
     });
   }
@@ -111,7 +111,7 @@ export function typeText(label: string, text: string): void {
 
 /** Submits all `barcodes` before the app can process the first, as a Bluetooth scanner does. */
 export async function submitBarcodes(...barcodes: string[]): Promise<void> {
-  const input = await screen.findByTestId('barcode-input', {
+  const input = await screen.findByTestId(/barcode-input$/, {
     includeHiddenElements: true,
   });
   for (const text of barcodes) {
@@ -138,5 +138,15 @@ export async function submitCredentials(
 export async function renderTask(tileName: string | RegExp, options?: Options) {
   const app = await renderApp(options);
   await pressButton(tileName);
+  return app;
+}
+
+/** Starts an inventory of Stacks, and waits for its item list. */
+export async function renderInventory(options?: Options) {
+  const app = await renderTask('Inventory', options);
+  await selectOption('Stacks');
+  await pressButton('Start Session');
+  await screen.findByLabelText('Scanned: 0');
+  await advanceTime();
   return app;
 }

@@ -41,10 +41,10 @@ describe('findNextItem', () => {
     },
   );
 
-  it('continues after the item most recently marked present', () => {
+  it('continues after the furthest item that is marked present', () => {
     const checklist = buildChecklist(
       buildItems(5),
-      buildScans([buildItem('3')], {result: 'present'}),
+      buildScans([buildItem('3'), buildItem('1')], {result: 'present'}),
     );
 
     expect(findNextItem(checklist)?.barcode).toBe('4');

@@ -1,7 +1,7 @@
 function isBarcodeInput(element: unknown): element is HTMLInputElement {
   return (
     element instanceof HTMLInputElement &&
-    element.dataset.testid === 'barcode-input'
+    element.matches('[data-testid$="barcode-input"]')
   );
 }
 

@@ -59,11 +59,9 @@ export const previewDeviceServices: DeviceServices = {
   },
   printHtml,
   async shareFile(file) {
-    if (deviceState.shareResult === 'shared') {
-      deviceState.sharedFiles.push(file);
-      downloadFile(file);
-    }
-    return deviceState.shareResult;
+    deviceState.sharedFiles.push(file);
+    downloadFile(file);
+    return 'shared';
   },
   setKeepAwake(isEnabled) {
     deviceState.isKeepAwakeEnabled = isEnabled;

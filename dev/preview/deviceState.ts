@@ -8,7 +8,6 @@ export type DeviceState = {
   sharedFiles: SharedFile[];
   isKeepAwakeEnabled: boolean;
   systemSettingsOpenCount: number;
-  shareResult: 'shared' | 'cancelled';
   /** Reports one camera frame. Defined only while a camera view is active. */
   detectBarcode?: (barcode: string) => void;
 };
@@ -26,7 +25,6 @@ export const deviceState: DeviceState = {
   sharedFiles: [],
   isKeepAwakeEnabled: false,
   systemSettingsOpenCount: 0,
-  shareResult: 'shared',
 };
 
 window.deviceState = deviceState;

@@ -15,6 +15,8 @@ import {
   readAuthentication,
   writeAuthentication,
 } from '../services/storage/authentication';
+import {openAccountStorage} from '../services/storage/RecordStorage';
+import {loadStores} from '../services/sync/stores';
 import type {Permission, SignInRequest, StaffSession} from '../types/api';
 import {useLoadedValue} from './useLoadedValue';
 import {useRequiredContext} from './useRequiredContext';
@@ -68,14 +70,23 @@ export function StaffSessionProvider({
 
   const signIn = async (request: SignInRequest): Promise<void> => {
     const staffSession = await api.signIn(request);
-    const lastInstitution = {
-      id: staffSession.institutionId,
-      name: staffSession.institutionName,
-    };
+    const {institutionId, institutionName, userId, timeZone} = staffSession;
+    const expiredUser = authentication.user;
+    if (
+      expiredUser &&
+      (expiredUser.institutionId !== institutionId ||
+        expiredUser.userId !== userId)
+    ) {
+      const {workSessions} = await loadStores(
+        openAccountStorage(expiredUser),
+        expiredUser.timeZone,
+      );
+      await workSessions.finishCheckOuts().catch(console.warn);
+    }
     setAuthentication({
       staffSession,
-      lastInstitution,
-      username: request.username,
+      lastInstitution: {id: institutionId, name: institutionName},
+      user: {institutionId, userId, timeZone, username: request.username},
     });
   };
 

@@ -40,8 +40,8 @@ async function loadSyncServices(
   // Archiving writes, and a full disk must not keep the stored work from opening.
   await archiveCompletedWorkSessions(stores, Date.now()).catch(console.warn);
   await restoreOfflineQueries(queryClient, storage);
-  const uploader = new OperationUploader(api, stores, hold =>
-    updateCachedHold(queryClient, hold),
+  const uploader = new OperationUploader(api, stores, (holdId, hold) =>
+    updateCachedHold(queryClient, holdId, hold),
   );
   return {...stores, syncQueue: new SyncQueue(stores, uploader)};
 }

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useApi} from '../context/StaffSessionContext';
 import type {Item, Patron} from '../types/api';
 import type {LocalWorkSession} from '../types/workSessions';
@@ -42,6 +42,9 @@ export function useCheckOut(branchId: string): CheckOut {
     {id, barcode}: ScanRequest,
     borrower: Patron,
   ): Promise<void> => {
+    if (borrower.blocked) {
+      throw new AppError('patron_blocked');
+    }
     if (findByBarcode(scanLog.latestScansByBarcode, barcode)) {
       throw new AppError('already_scanned');
     }
@@ -50,7 +53,12 @@ export function useCheckOut(branchId: string): CheckOut {
       id,
     );
     await recordScan(
-      {barcode: item.barcode, result: 'ok', item: {...item, dueAt}},
+      {
+        barcode: item.barcode,
+        result: 'ok',
+        isItemFinal: true,
+        item: {...item, dueAt},
+      },
       borrower,
     );
     playFeedback('success');
@@ -61,16 +69,15 @@ export function useCheckOut(branchId: string): CheckOut {
     patron ? lendItem(request, patron) : selectPatron(request.barcode),
   );
 
-  const clearPatron = (): void => {
-    setPatronWithoutLoans(undefined);
-    processor.failures.forEach(failure => processor.dismissFailure(failure.id));
-  };
+  // A failure must not outlive its patron: Retry would lend the item to the next one.
+  const {dismissAllFailures} = processor;
+  useEffect(dismissAllFailures, [patron?.barcode, dismissAllFailures]);
 
   return {
     processor,
     workSession,
     patron,
     loanedItems: scanLog.listItems(),
-    clearPatron,
+    clearPatron: () => setPatronWithoutLoans(undefined),
   };
 }

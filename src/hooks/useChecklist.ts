@@ -3,11 +3,9 @@ import type {ScanLog} from '../services/sync/ScanLog';
 import type {ShelfItem} from '../types/api';
 import type {Scan} from '../types/operations';
 import type {LocalWorkSession} from '../types/workSessions';
-import {type Checklist, findNextItem} from '../utils/shelfReading';
+import {type Checklist, findNextItem, type Mark} from '../utils/shelfReading';
 import {type ItemListDownload, useItemList} from './useItemList';
 import {useSyncState} from './useSyncState';
-
-export type Mark = 'present' | 'missing' | 'outOfOrder';
 
 export type ChecklistState = {
   workSession: LocalWorkSession;
@@ -26,14 +24,20 @@ export function useChecklist(workSessionId: string): ChecklistState {
   const download = useItemList(workSession);
 
   const markItem = useCallback(
-    (item: ShelfItem, result: Mark) =>
-      workSessions.addScan(workSessionId, {
+    (item: ShelfItem, result: Mark) => {
+      // An earlier mark can have the server's result, which is newer than the downloaded list.
+      const {exceptionType, clearedStatus} = scanLog.latestScansByBarcode.get(
+        item.barcode,
+      ) ?? {...item, clearedStatus: null};
+      return workSessions.addScan(workSessionId, {
         barcode: item.barcode,
         item,
         result,
-        exceptionType: item.exceptionType,
-      }),
-    [workSessions, workSessionId],
+        exceptionType,
+        clearedStatus,
+      });
+    },
+    [scanLog, workSessions, workSessionId],
   );
 
   if (!workSession.shelfRange) {

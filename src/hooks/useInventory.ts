@@ -8,6 +8,7 @@ import {type ItemListDownload, useItemList} from './useItemList';
 import {useScanAlerts} from './useScanAlerts';
 import {useScanFeedback} from './useScanFeedback';
 import {type ScanProcessor, useScanProcessor} from './useScanProcessor';
+import {useScanResults} from './useScanResults';
 import {useSyncState} from './useSyncState';
 
 type Inventory = {
@@ -36,15 +37,16 @@ function createScanDraft(
 
 /** Classifies each scan from the downloaded list at once, and again when the server answers. */
 export function useInventory(workSessionId: string): Inventory {
-  const {operations, syncQueue, workSessions} = useSyncState();
+  const {operations, workSessions} = useSyncState();
+  const waitForScanResult = useScanResults();
   const playFeedback = useScanFeedback();
-  const {alerts, raiseAlert, dismissAlert} = useScanAlerts();
+  const {alerts, raiseAlert, dismissAlert} = useScanAlerts<Scan>();
   const workSession = workSessions.getWorkSession(workSessionId);
   const scanLog = operations.getScanLog(workSessionId);
   const download = useItemList(workSession);
 
   const reportServerResult = async (scan: Scan): Promise<void> => {
-    const result = await syncQueue.waitForScanResult(scan);
+    const result = await waitForScanResult(scan);
     if (result.exceptionType) {
       raiseAlert(result);
     } else if (scan.result === 'unclassified') {

@@ -3,16 +3,21 @@ import {useStaffSession} from '../context/StaffSessionContext';
 import type {HoldRequest} from '../types/api';
 import {findByBarcode} from '../utils/barcodes';
 import {AppError} from '../utils/errors';
-import {canChangeMark, isPulledByAnotherUser} from '../utils/pullLists';
+import {canChangeMark} from '../utils/pullLists';
 import {usePullList} from './usePullList';
+import {type ScanAlerts, useScanAlerts} from './useScanAlerts';
 import {useScanFeedback} from './useScanFeedback';
 import {type ScanProcessor, useScanProcessor} from './useScanProcessor';
+
+type HoldScan = {id: string; hold: HoldRequest};
 
 type PullListScanner = {
   processor: ScanProcessor;
   holds: HoldRequest[];
-  /** The current row of the last scanned item. */
-  lastScan: {id: string; hold: HoldRequest} | undefined;
+  /** Has the current row of the last scanned item. */
+  lastScan: HoldScan | undefined;
+  /** The scans of holds that are cancelled, or pulled by another user. */
+  scanAlerts: ScanAlerts<HoldScan>;
 };
 
 /** An item can have a cancelled and an open hold. The open one takes precedence. */
@@ -29,40 +34,51 @@ function indexHoldsByBarcode(
 export function usePullListScanner(): PullListScanner {
   const {userId} = useStaffSession();
   const playFeedback = useScanFeedback();
+  const scanAlerts = useScanAlerts<HoldScan>();
   const {holds = [], setPulledMark} = usePullList();
   const [lastRequest, setLastRequest] = useState<{
     id: string;
     holdId: string;
-    didMark: boolean;
   }>();
-  const lastHold = holds.find(hold => hold.id === lastRequest?.holdId);
+  const [markingScanIdsByHoldId] = useState(() => new Map<string, string>());
 
   const processor = useScanProcessor(async ({id, barcode}) => {
     const hold = findByBarcode(indexHoldsByBarcode(holds), barcode);
     if (!hold) {
       throw new AppError('not_on_pull_list');
     }
-    const canMark = canChangeMark(hold, userId);
-    if (canMark) {
+    if (canChangeMark(hold, userId)) {
       await setPulledMark(hold, true);
+      markingScanIdsByHoldId.set(hold.id, id);
+      playFeedback('success');
+    } else {
+      scanAlerts.raiseAlert({id, hold});
     }
-    playFeedback(canMark ? 'success' : 'alert');
-    setLastRequest({id, holdId: hold.id, didMark: canMark});
+    setLastRequest({id, holdId: hold.id});
   });
 
-  // The server can answer, after the beep, that another user was first.
-  const isMarkOverridden =
-    lastRequest?.didMark && lastHold && isPulledByAnotherUser(lastHold, userId);
-  const playAlert = useEffectEvent(() => playFeedback('alert'));
+  // After the beep, the server can report that the hold is cancelled or that another user was first.
+  const conflictingHold = holds.find(
+    hold => markingScanIdsByHoldId.has(hold.id) && !canChangeMark(hold, userId),
+  );
+  const reportConflict = useEffectEvent((hold: HoldRequest) => {
+    scanAlerts.raiseAlert({
+      id: markingScanIdsByHoldId.get(hold.id) ?? hold.id,
+      hold,
+    });
+    markingScanIdsByHoldId.delete(hold.id);
+  });
   useEffect(() => {
-    if (isMarkOverridden) {
-      playAlert();
+    if (conflictingHold) {
+      reportConflict(conflictingHold);
     }
-  }, [isMarkOverridden]);
+  }, [conflictingHold]);
 
+  const lastHold = holds.find(hold => hold.id === lastRequest?.holdId);
   return {
     processor,
     holds,
+    scanAlerts,
     lastScan: lastRequest && lastHold && {id: lastRequest.id, hold: lastHold},
   };
 }

@@ -23,22 +23,22 @@ export function useReceipt(request: ReceiptRequest): ReceiptActions {
   const api = useApi();
   const {printHtml} = useDeviceServices();
 
-  const printing = useMutation({
+  const printMutation = useMutation({
     mutationFn: async () => {
       const {html} = await api.createReceipt(request);
       await printHtml({html, jobName: t('receipt.title')});
     },
   });
 
-  const emailing = useMutation({
+  const emailMutation = useMutation({
     mutationFn: async (emailAddress?: string) => {
       const {id} = await api.createReceipt(request);
       return api.emailReceipt(id, {emailAddress});
     },
-    onMutate: () => printing.reset(),
+    onMutate: () => printMutation.reset(),
   });
 
-  const emailedReceipt = emailing.data;
+  const emailedReceipt = emailMutation.data;
   const delivery = useQuery({
     queryKey: ['receipts', emailedReceipt?.id],
     queryFn: emailedReceipt
@@ -50,13 +50,15 @@ export function useReceipt(request: ReceiptRequest): ReceiptActions {
   });
 
   return {
-    printReceipt: printing.mutate,
-    emailReceipt: emailing.mutate,
-    isPrinting: printing.isPending,
-    isEmailing: emailing.isPending,
+    printReceipt: printMutation.mutate,
+    emailReceipt: emailMutation.mutate,
+    isPrinting: printMutation.isPending,
+    isEmailing: emailMutation.isPending,
     deliveryState: delivery.data ?? 'notRequested',
-    error: printing.error ?? emailing.error,
+    error: printMutation.error ?? emailMutation.error,
     retryFailedAction: () =>
-      printing.error ? printing.mutate() : emailing.mutate(emailing.variables),
+      printMutation.error
+        ? printMutation.mutate()
+        : emailMutation.mutate(emailMutation.variables),
   };
 }

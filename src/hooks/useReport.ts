@@ -13,7 +13,7 @@ import type {ReportList} from '../types/reports';
 import type {WorkSessionHeader} from '../types/workSessions';
 import {buildReportRows} from '../utils/reportRows';
 import {groupReportRows} from '../utils/reports';
-import {useSyncState} from './useSyncState';
+import {useDebouncedSyncState} from './useSyncState';
 
 type Report = {
   /** Undefined while `archiveQuery` has no data. */
@@ -21,13 +21,14 @@ type Report = {
   archiveQuery: UseQueryResult;
   /** True while the server lacks a part of the work session, which can change the report. */
   isProvisional: boolean;
-  sharing: UseMutationResult<void, Error, SharedFile>;
+  shareMutation: UseMutationResult<void, Error, SharedFile>;
 };
 
 export function useReport(workSession: WorkSessionHeader): Report {
   const api = useApi();
   const {shareFile} = useDeviceServices();
-  const {storage, operations, workSessions, itemLists} = useSyncState();
+  const {storage, operations, workSessions, itemLists} =
+    useDebouncedSyncState();
   const localWorkSession = workSessions.findWorkSession(workSession.id);
   const isArchived =
     !localWorkSession || localWorkSession.archivedTotals !== undefined;
@@ -49,7 +50,7 @@ export function useReport(workSession: WorkSessionHeader): Report {
     staleTime: Infinity,
   });
 
-  const sharing = useMutation({
+  const shareMutation = useMutation({
     mutationFn: async (file: SharedFile) => {
       if ((await shareFile(file)) === 'shared') {
         await workSessions.markAsShared(workSession);
@@ -63,6 +64,6 @@ export function useReport(workSession: WorkSessionHeader): Report {
     isProvisional: operations
       .listUnsentOperations(workSession.id)
       .some(({type}) => type !== 'workSession'),
-    sharing,
+    shareMutation,
   };
 }

@@ -1,32 +1,31 @@
-import {useSyncServices} from '../context/SyncQueueContext';
 import type {ScanLog} from '../services/sync/ScanLog';
 import type {Scan} from '../types/operations';
-import {useScanAlerts} from './useScanAlerts';
+import {type ScanAlerts, useScanAlerts} from './useScanAlerts';
 import {useScanFeedback} from './useScanFeedback';
 import {type ScanProcessor, useScanProcessor} from './useScanProcessor';
+import {useScanResults} from './useScanResults';
 import {useActiveWorkSession} from './useWorkSession';
 
 type Reshelving = {
   processor: ScanProcessor;
   scanLog: ScanLog;
-  /** The scans of items that belong at the desk, until each is dismissed. */
-  alerts: Scan[];
-  dismissAlert: (scan: Scan) => void;
+  scanAlerts: ScanAlerts<Scan>;
 };
 
+/** Beeps as soon as a scan is stored, and alerts if the server then reports an exception. */
 export function useReshelving(branchId: string): Reshelving {
-  const {syncQueue} = useSyncServices();
   const playFeedback = useScanFeedback();
+  const waitForScanResult = useScanResults();
+  const scanAlerts = useScanAlerts<Scan>();
   const {scanLog, recordScan} = useActiveWorkSession('reshelving', branchId);
-  const {alerts, raiseAlert, dismissAlert} = useScanAlerts();
 
   const processor = useScanProcessor(async ({barcode}) => {
     const scan = await recordScan({barcode, result: 'unclassified'});
     playFeedback('success');
-    syncQueue
-      .waitForScanResult(scan)
-      .then(result => result.exceptionType && raiseAlert(result));
+    waitForScanResult(scan).then(
+      result => result.exceptionType && scanAlerts.raiseAlert(result),
+    );
   });
 
-  return {processor, scanLog, alerts, dismissAlert};
+  return {processor, scanLog, scanAlerts};
 }

@@ -1,24 +1,25 @@
 import {useState} from 'react';
-import type {Scan} from '../types/operations';
 import {useScanFeedback} from './useScanFeedback';
 
-type ScanAlerts = {
-  alerts: Scan[];
-  raiseAlert: (scan: Scan) => void;
-  dismissAlert: (scan: Scan) => void;
+export type ScanAlerts<Alert> = {
+  alerts: Alert[];
+  raiseAlert: (alert: Alert) => void;
+  dismissAlert: (alert: Alert) => void;
 };
 
 /** The scans that need the user's attention, oldest first. Only the user removes one. */
-export function useScanAlerts(): ScanAlerts {
+export function useScanAlerts<Alert extends {id: string}>(): ScanAlerts<Alert> {
   const playFeedback = useScanFeedback();
-  const [alerts, setAlerts] = useState<Scan[]>([]);
+  const [alerts, setAlerts] = useState<Alert[]>([]);
   return {
     alerts,
-    raiseAlert: scan => {
+    raiseAlert: alert => {
       playFeedback('alert');
-      setAlerts(scans => [...scans, scan]);
+      setAlerts(currentAlerts => [...currentAlerts, alert]);
     },
-    dismissAlert: scan =>
-      setAlerts(scans => scans.filter(({id}) => id !== scan.id)),
+    dismissAlert: alert =>
+      setAlerts(currentAlerts =>
+        currentAlerts.filter(({id}) => id !== alert.id),
+      ),
   };
 }

@@ -18,18 +18,20 @@ export function useScanFeedback(): (kind: FeedbackKind) => void {
   };
 }
 
-/** Plays the alert whenever a sync reveals an exception, on whichever screen is open. */
-export function useLateExceptionFeedback(): void {
+/** Plays the alert whenever a sync reveals an exception or is refused, on any screen. */
+export function useSyncFeedback(): void {
   const {changes, operations} = useSyncServices();
   const playFeedback = useEffectEvent(useScanFeedback());
 
   useEffect(() => {
-    let previousCount = operations.lateExceptionScans.size;
+    const countProblems = (): number =>
+      operations.lateExceptionScans.size + operations.rejectedOperations.size;
+    let previousCount = countProblems();
     return changes.addListener(() => {
-      if (operations.lateExceptionScans.size > previousCount) {
+      if (countProblems() > previousCount) {
         playFeedback('alert');
       }
-      previousCount = operations.lateExceptionScans.size;
+      previousCount = countProblems();
     });
   }, [changes, operations]);
 }

@@ -29,6 +29,7 @@ export type ScanProcessor = {
   didLastScanFail: boolean;
   submitBarcode: (barcode: string) => void;
   dismissFailure: (id: string) => void;
+  dismissAllFailures: () => void;
   /** Calls `action` once all submitted scans are processed, unless one of them fails. */
   runWhenIdle: (action: () => void) => void;
 };
@@ -114,6 +115,11 @@ export function useScanProcessor(
     setState(state => addRequest(state, {id, barcode}));
   }, []);
 
+  const dismissAllFailures = useCallback(
+    () => setState(state => ({...state, failures: []})),
+    [],
+  );
+
   return {
     failures,
     waitingCount: requests.length,
@@ -125,6 +131,7 @@ export function useScanProcessor(
         ...state,
         failures: state.failures.filter(failure => failure.id !== id),
       })),
+    dismissAllFailures,
     runWhenIdle: action => setIdleAction(() => action),
   };
 }

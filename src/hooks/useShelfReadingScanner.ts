@@ -8,6 +8,7 @@ import type {ChecklistState} from './useChecklist';
 import {useScanAlerts} from './useScanAlerts';
 import {useScanFeedback} from './useScanFeedback';
 import {type ScanProcessor, useScanProcessor} from './useScanProcessor';
+import {useScanResults} from './useScanResults';
 
 type ShelfReadingScanner = {
   processor: ScanProcessor;
@@ -25,13 +26,14 @@ export function useShelfReadingScanner({
   nextItem,
   markItem,
 }: ChecklistState): ShelfReadingScanner {
-  const {syncQueue, workSessions} = useSyncServices();
+  const {workSessions} = useSyncServices();
+  const waitForScanResult = useScanResults();
   const playFeedback = useScanFeedback();
   const {
     alerts: [firstAlert],
     raiseAlert,
     dismissAlert,
-  } = useScanAlerts();
+  } = useScanAlerts<Scan>();
 
   const processListedItem = async (item: ShelfItem): Promise<void> => {
     const isInOrder = getShelfPosition(checklist, item) === 'inOrder';
@@ -46,16 +48,13 @@ export function useShelfReadingScanner({
     const scan = await markItem(item, isInOrder ? 'present' : 'outOfOrder');
     if (!isInOrder || scan.exceptionType) {
       raiseAlert(scan);
-      syncQueue.waitForScanResult(scan);
       return;
     }
     playFeedback('success');
-    syncQueue
-      .waitForScanResult(scan)
-      .then(
-        result =>
-          (result.exceptionType || result.clearedStatus) && raiseAlert(result),
-      );
+    waitForScanResult(scan).then(
+      result =>
+        (result.exceptionType || result.clearedStatus) && raiseAlert(result),
+    );
   };
 
   const processUnlistedBarcode = async (barcode: string): Promise<void> => {
@@ -69,7 +68,7 @@ export function useShelfReadingScanner({
       barcode,
       result: 'outOfOrder',
     });
-    raiseAlert(await syncQueue.waitForScanResult(scan));
+    raiseAlert(await waitForScanResult(scan));
   };
 
   const processor = useScanProcessor(({barcode}) => {

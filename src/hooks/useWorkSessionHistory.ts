@@ -10,7 +10,7 @@ import type {WorkSessionHeader, WorkSessionTotals} from '../types/workSessions';
 import {sumNumbers} from '../utils/arrays';
 import {addDays} from '../utils/dates';
 import {useFormatters} from './useFormatters';
-import {useSyncState} from './useSyncState';
+import {useDebouncedSyncState} from './useSyncState';
 
 const WEEK_DAY_COUNT = 7;
 
@@ -27,7 +27,7 @@ type WorkSessionHistory = {
 /** Merges this phone's work sessions with those that the user has worked on other phones. */
 export function useWorkSessionHistory(): WorkSessionHistory {
   const api = useApi();
-  const stores = useSyncState();
+  const stores = useDebouncedSyncState();
   const {formatDateKey} = useFormatters();
   const query = useInfiniteQuery({
     queryKey: ['workSessions'],

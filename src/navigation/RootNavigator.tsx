@@ -60,7 +60,7 @@ function StackContainer({
 }
 
 function SignedOutNavigator(): ReactNode {
-  const {lastInstitution, username} = useAuthentication();
+  const {lastInstitution, user} = useAuthentication();
   const expiredTokenState = {
     routes: [
       {name: 'InstitutionPicker'},
@@ -68,7 +68,7 @@ function SignedOutNavigator(): ReactNode {
     ],
   };
   return (
-    <StackContainer initialState={username ? expiredTokenState : undefined}>
+    <StackContainer initialState={user ? expiredTokenState : undefined}>
       <RootStack.Screen
         name="InstitutionPicker"
         component={InstitutionPickerScreen}

@@ -10,7 +10,7 @@ import {BranchSelectorBar} from '../components/BranchSelectorBar';
 import {Icon, type IconName} from '../components/ui/Icon';
 import {useHasPermission} from '../context/StaffSessionContext';
 import {usePullListEvents} from '../hooks/usePullList';
-import {useLateExceptionFeedback} from '../hooks/useScanFeedback';
+import {useSyncFeedback} from '../hooks/useScanFeedback';
 import {SearchScreen} from '../screens/circulation/catalog/SearchScreen';
 import {PullListsScreen} from '../screens/circulation/pullLists/PullListsScreen';
 import {ActivityScreen} from '../screens/main/activity/ActivityScreen';
@@ -46,7 +46,7 @@ export function TabNavigator(): ReactNode {
   const canPullHolds = useHasPermission('holds.pull');
   const canSearch = useHasPermission('catalog.search');
   usePullListEvents();
-  useLateExceptionFeedback();
+  useSyncFeedback();
 
   return (
     <TaskTabs.Navigator

@@ -40,6 +40,8 @@ const scanSchema = queueFieldsSchema.extend({
     'notFound',
   ]),
   item: itemSchema.nullable(),
+  /** True if `item` is the outcome of a check-in or a loan, which the sync must not replace. */
+  isItemFinal: z.boolean().optional(),
   exceptionType: exceptionTypeSchema.nullable(),
   clearedStatus: clearedStatusSchema.nullable(),
   /** Present in check-in. */
@@ -83,4 +85,9 @@ export type OperationDraft<T = Operation> = T extends Operation
 
 /** What a workflow knows about a barcode when it is scanned. */
 export type ScanDraft = Pick<Scan, 'barcode' | 'result'> &
-  Partial<Pick<Scan, 'item' | 'exceptionType' | 'clearedStatus' | 'checkIn'>>;
+  Partial<
+    Pick<
+      Scan,
+      'item' | 'isItemFinal' | 'exceptionType' | 'clearedStatus' | 'checkIn'
+    >
+  >;

@@ -2,10 +2,10 @@ import type {HoldRequest, StaffSession} from '../types/api';
 import type {PulledMarkOperation} from '../types/operations';
 
 export type HoldCounts = {
-  open: number;
-  toPull: number;
-  pulled: number;
-  cancelled: number;
+  openCount: number;
+  toPullCount: number;
+  pulledCount: number;
+  cancelledCount: number;
 };
 
 export function isPulledByAnotherUser(
@@ -44,12 +44,12 @@ export function applyPendingMarks(
 
 export function countHolds(holds: readonly HoldRequest[]): HoldCounts {
   const openHolds = holds.filter(hold => !hold.cancelled);
-  const pulled = openHolds.filter(hold => hold.pulled).length;
+  const pulledCount = openHolds.filter(hold => hold.pulled).length;
   return {
-    open: openHolds.length,
-    toPull: openHolds.length - pulled,
-    pulled,
-    cancelled: holds.length - openHolds.length,
+    openCount: openHolds.length,
+    toPullCount: openHolds.length - pulledCount,
+    pulledCount,
+    cancelledCount: holds.length - openHolds.length,
   };
 }
 

@@ -5,6 +5,7 @@ import {compareShelfOrder} from './shelfOrder';
 export const DEFAULT_SHELF_LIST_COUNT = 50;
 export const MAX_SHELF_LIST_COUNT = 1_000;
 
+export const MARKS = ['present', 'missing', 'outOfOrder'] as const;
 const OFF_SHELF_STATUSES: ItemStatus[] = [
   'checkedOut',
   'inTransit',
@@ -17,6 +18,7 @@ export type Checklist = {
   latestScansByBarcode: ReadonlyMap<string, Scan>;
 };
 
+export type Mark = (typeof MARKS)[number];
 export type ShelfPosition = 'earlier' | 'inOrder' | 'later';
 export type ShelfAction =
   | 'reshelve'
@@ -38,25 +40,16 @@ export function isOffShelf(item: Item): boolean {
   return OFF_SHELF_STATUSES.includes(item.status);
 }
 
-/** Returns the reader's position: the item most recently marked present, else the start item. */
+/** Returns the reader's position: the furthest item that is marked present, else the start item. */
 function findCurrentItem({
   startItem,
   items,
   latestScansByBarcode,
 }: Checklist): Item {
-  let currentItem = startItem;
-  let latestSequenceNumber = -1;
-  for (const item of items) {
-    const scan = latestScansByBarcode.get(item.barcode);
-    if (
-      scan?.result === 'present' &&
-      scan.sequenceNumber > latestSequenceNumber
-    ) {
-      currentItem = item;
-      latestSequenceNumber = scan.sequenceNumber;
-    }
-  }
-  return currentItem;
+  const presentItems = items.filter(
+    item => latestScansByBarcode.get(item.barcode)?.result === 'present',
+  );
+  return presentItems.at(-1) ?? startItem;
 }
 
 export function listUncheckedItems({

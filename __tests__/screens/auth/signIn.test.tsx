@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {FakeServer} from '../../support/FakeServer';
-import {EXPIRED_TOKEN} from '../../support/fixtures';
+import {EXPIRED_TOKEN, PATRON} from '../../support/fixtures';
 import {
   advanceTime,
   pressButton,
@@ -84,4 +84,15 @@ it('keeps the active work session when the token expires', async () => {
   await submitCredentials('maya');
 
   expect(await screen.findByText('Check In in progress')).toBeVisible();
+});
+
+it("removes an expired user's patron when another user signs in", async () => {
+  const {server} = await renderTask('Check Out');
+  await submitBarcodes(PATRON.barcode, '1');
+  server.injectFault(/loans/, {status: 401, code: 'token_expired'});
+  await submitBarcodes('2');
+
+  await submitCredentials('sam');
+
+  expect((await listStoredValues()).join()).not.toContain(PATRON.name);
 });

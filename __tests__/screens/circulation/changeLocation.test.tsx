@@ -93,3 +93,12 @@ it('restores the original location on Undo after a repeated scan', async () => {
 
   expect(server.items[0]?.temporaryLocation).toBeNull();
 });
+
+it('processes a scan from a Bluetooth scanner after the editor closes', async () => {
+  await renderWithScannedItem();
+  await submitBarcodes('2');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Title 2')).toBeVisible();
+});

@@ -98,3 +98,11 @@ it('does not replay an offline scan after reconnecting', async () => {
 
   expect(server.listRequests(/checkin/)).toEqual([]);
 });
+
+it('keeps a transit alert after the next scan', async () => {
+  await renderTask('Check In');
+
+  await submitBarcodes(HELD_ITEM.barcode, '1');
+
+  expect(screen.getByText('Transit to Law')).toBeVisible();
+});

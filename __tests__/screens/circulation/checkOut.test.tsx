@@ -64,6 +64,41 @@ describe('Check Out', () => {
     expect(server.listRequests(/loans/)).toHaveLength(1);
   });
 
+  it("refuses a Bluetooth scanner's item for a blocked patron with an alert", async () => {
+    const {device} = await renderTask('Check Out');
+    await submitBarcodes(BLOCKED_PATRON.barcode);
+
+    await submitBarcodes('1');
+
+    expect(jest.mocked(device.playSound).mock.calls).toEqual([
+      ['alert'],
+      ['alert'],
+    ]);
+  });
+
+  it("does not offer Retry of the previous patron's item", async () => {
+    const {server} = await renderTask('Check Out');
+    await submitBarcodes(PATRON.barcode, '1');
+    server.injectFault(/loans/, 'timeout');
+    await submitBarcodes('2');
+    await pressButton('Finish · 1 item');
+
+    await pressButton('Done');
+
+    expect(await screen.findByText('Scan the patron’s card')).toBeVisible();
+    expect(screen.queryByText('Retry')).toBeNull();
+  });
+
+  it('starts with a new patron when opened from its tile', async () => {
+    await renderTask('Check Out');
+    await submitBarcodes(PATRON.barcode, '1');
+    await pressButton('Back');
+
+    await pressButton('Check Out');
+
+    expect(await screen.findByText('Scan the patron’s card')).toBeVisible();
+  });
+
   it('is ready for the next patron after Change is confirmed', async () => {
     await renderTask('Check Out');
     await submitBarcodes(PATRON.barcode, '1');

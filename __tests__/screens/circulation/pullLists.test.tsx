@@ -157,3 +157,21 @@ it("does not let a user change another user's mark", async () => {
 
   expect(screen.getByRole('checkbox')).toBeDisabled();
 });
+
+it('keeps a cancellation alert after the next scan', async () => {
+  await renderPullList({cancelled: true});
+  await scanItem('1');
+
+  await submitBarcodes('2');
+
+  expect(screen.getByText('Cancelled: return to shelf')).toBeVisible();
+});
+
+it('removes a row when the server answers a mark with hold_closed', async () => {
+  const {server} = await renderPullList();
+  server.injectFault(/pulled/, {status: 409, code: 'hold_closed'});
+
+  await pressButton('Pulled: Title 1', 'checkbox');
+
+  expect(await screen.findByText('Nothing to pull')).toBeVisible();
+});

@@ -3,21 +3,10 @@ import {buildItem} from '../../support/builders';
 import {FakeServer} from '../../support/FakeServer';
 import {HELD_ITEM, LOST_ITEM} from '../../support/fixtures';
 import {
-  advanceTime,
   pressButton,
-  renderTask,
-  selectOption,
+  renderInventory,
   submitBarcodes,
 } from '../../support/renderApp';
-
-async function renderInventory(options?: Parameters<typeof renderTask>[1]) {
-  const app = await renderTask('Inventory', options);
-  await selectOption('Stacks');
-  await pressButton('Start Session');
-  await screen.findByLabelText('Scanned: 0');
-  await advanceTime();
-  return app;
-}
 
 it.each([
   ['onHold', 'On hold'],

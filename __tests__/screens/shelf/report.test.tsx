@@ -3,18 +3,15 @@ import {
   advanceTime,
   openTab,
   pressButton,
-  renderTask,
-  selectOption,
+  renderInventory,
   submitBarcodes,
 } from '../../support/renderApp';
 
-async function renderOfflineReport(options?: Parameters<typeof renderTask>[1]) {
+async function renderOfflineReport(
+  options?: Parameters<typeof renderInventory>[0],
+) {
   jest.setSystemTime(new Date('2027-01-09T18:00:00Z'));
-  const app = await renderTask('Inventory', options);
-  await selectOption('Stacks');
-  await pressButton('Start Session');
-  await screen.findByLabelText('Scanned: 0');
-  await advanceTime();
+  const app = await renderInventory(options);
   await app.setOnline(false);
   await submitBarcodes('1', '3');
   await pressButton('End Session');
@@ -38,7 +35,7 @@ it('is final after the sync', async () => {
   const {setOnline} = await renderOfflineReport();
 
   await setOnline(true);
-  await advanceTime();
+  await advanceTime(1_000);
 
   expect(screen.queryByText(/^Provisional/)).toBeNull();
 });

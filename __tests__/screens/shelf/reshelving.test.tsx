@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {HELD_ITEM} from '../../support/fixtures';
-import {renderTask, submitBarcodes} from '../../support/renderApp';
+import {pressButton, renderTask, submitBarcodes} from '../../support/renderApp';
 import {failNextWrite} from '../../support/storage';
 
 it('shows the shelving location', async () => {
@@ -66,4 +66,24 @@ it('alerts instead of beeping if the scan cannot be stored', async () => {
     screen.getByText('Not saved. Free up storage on this phone.'),
   ).toBeVisible();
   expect(jest.mocked(device.playSound).mock.calls).toEqual([['alert']]);
+});
+
+it('announces an exception that the server reports after Done', async () => {
+  const {server} = await renderTask('Reshelving');
+  server.latencyMs = 500;
+  await submitBarcodes(HELD_ITEM.barcode);
+
+  await pressButton('Done');
+
+  expect(await screen.findByText('Sync found 1 item to pull')).toBeVisible();
+});
+
+it('alerts when the server refuses a scan', async () => {
+  const {server, device} = await renderTask('Reshelving');
+  server.injectFault(/scans/, {status: 403, code: 'permission_denied'});
+
+  await submitBarcodes('1');
+
+  expect(await screen.findByText('Not permitted for your role')).toBeVisible();
+  expect(device.playSound).toHaveBeenLastCalledWith('alert');
 });

@@ -101,6 +101,10 @@ it('loses, doubles and reorders no scan under any sequence of faults', async () 
     }
     await phone.syncAllUsers();
 
+    for (const {token, body} of phone.server.listRequests(/scans/)) {
+      const [ownerId] = body.scans[0].barcode.split('-');
+      expect([`token-${ownerId}`, EXPIRED_TOKEN]).toContain(token);
+    }
     for (const userId of USER_IDS) {
       const isOwnBarcode = (barcode: string) => barcode.startsWith(userId);
       expect(phone.server.listScannedBarcodes().filter(isOwnBarcode)).toEqual(

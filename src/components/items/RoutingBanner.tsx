@@ -3,49 +3,49 @@ import {useTranslation} from 'react-i18next';
 import {useBranches} from '../../context/BranchContext';
 import type {Item, Routing} from '../../types/api';
 import {getEffectiveLocation} from '../../utils/items';
-import {type Appearance, ROUTING_APPEARANCES} from '../appearances';
+import {ROUTING_APPEARANCES} from '../appearances';
 import {Badge} from '../ui/Badge';
-import {Banner} from '../ui/Banner';
+import {Banner, type BannerProps} from '../ui/Banner';
 
 type Destination = {routing: Routing; destinationBranchId: string | null};
+type RoutedItem = Destination & {item: Item};
 
 /** An item that is shelved at another branch travels, so it looks like a transit. */
-function getAppearance({
+function getDisplayedRouting({
   routing,
   destinationBranchId,
-}: Destination): Appearance {
-  return ROUTING_APPEARANCES[
-    routing === 'shelve' && destinationBranchId ? 'transit' : routing
-  ];
+}: Destination): Routing {
+  return routing === 'shelve' && destinationBranchId ? 'transit' : routing;
 }
 
-export function RoutingBanner({
-  item,
-  ...destination
-}: Destination & {item: Item}): ReactNode {
+export function useDescribeRouting(): (routedItem: RoutedItem) => BannerProps {
   const {t} = useTranslation();
-  const {routing, destinationBranchId} = destination;
   const {getBranch} = useBranches();
-  const destinationName = destinationBranchId
-    ? getBranch(destinationBranchId).name
-    : getEffectiveLocation(item);
-  return (
-    <Banner
-      {...getAppearance(destination)}
-      title={t(`routing.banner.${routing}`, {destination: destinationName})}
-    />
-  );
+  return ({item, routing, destinationBranchId}) => {
+    const destination = destinationBranchId
+      ? getBranch(destinationBranchId).name
+      : getEffectiveLocation(item);
+    return {
+      ...ROUTING_APPEARANCES[
+        getDisplayedRouting({routing, destinationBranchId})
+      ],
+      title: t(`routing.banner.${routing}`, {destination}),
+    };
+  };
+}
+
+export function RoutingBanner(routedItem: RoutedItem): ReactNode {
+  const describeRouting = useDescribeRouting();
+  return <Banner {...describeRouting(routedItem)} />;
 }
 
 export function RoutingBadge(destination: Destination): ReactNode {
   const {t} = useTranslation();
-  const appearance = getAppearance(destination);
+  const routing = getDisplayedRouting(destination);
   return (
     <Badge
-      {...appearance}
-      label={t(
-        `routing.badge.${appearance.tone === 'transit' ? 'transit' : destination.routing}`,
-      )}
+      {...ROUTING_APPEARANCES[routing]}
+      label={t(`routing.badge.${routing}`)}
     />
   );
 }

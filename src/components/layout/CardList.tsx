@@ -80,6 +80,7 @@ export function CardList<Row>({
       ListFooterComponent={<Column>{footer}</Column>}
       contentContainerStyle={pageStyles.padding}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{disabled: true}}
       refreshControl={
         onRefresh && (

@@ -19,8 +19,6 @@ export type ScreenHeaderProps = {
   title: string;
   subtitle?: string | null;
   actions?: ReactNode;
-  /** Defaults to going back in the stack. */
-  onBack?: () => void;
   isOverCamera?: boolean;
 };
 
@@ -28,7 +26,6 @@ export function ScreenHeader({
   title,
   subtitle,
   actions,
-  onBack,
   isOverCamera,
 }: ScreenHeaderProps): ReactNode {
   const {t} = useTranslation();
@@ -44,7 +41,7 @@ export function ScreenHeader({
           icon="arrow-left"
           color="onPrimary"
           label={t('common.back')}
-          onPress={onBack ?? navigation.goBack}
+          onPress={navigation.goBack}
         />
         <View style={styles.titles}>
           <Text

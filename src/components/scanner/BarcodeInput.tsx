@@ -1,7 +1,7 @@
-import {useIsFocused} from '@react-navigation/native';
-import {type ReactNode, useEffect, useRef, useState} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, Platform, type TextInput} from 'react-native';
+import {StyleSheet, TextInput} from 'react-native';
+import {useBarcodeField} from '../../hooks/useBarcodeField';
 import {typography} from '../../theme';
 import {IconButton} from '../ui/IconButton';
 import {InputFrame} from '../ui/InputFrame';
@@ -12,76 +12,22 @@ type Props = {
   isProminent: boolean;
 };
 
-/**
- * Manual entry. The field keeps the focus, because a Bluetooth scanner types into it, and shows
- * the on-screen keyboard only after a tap. It is uncontrolled, so that fast input loses no key.
- */
-export function BarcodeInput({onSubmitBarcode, isProminent}: Props): ReactNode {
+/** Manual entry, which also receives a Bluetooth scanner's input. */
+export const BarcodeInput = memo(function BarcodeInputContent({
+  onSubmitBarcode,
+  isProminent,
+}: Props): ReactNode {
   const {t} = useTranslation();
-  const isScreenFocused = useIsFocused();
-  const inputRef = useRef<TextInput>(null);
-  const textRef = useRef('');
-  // `clear()` is ignored if the next scan has begun, which leaves this prefix in the field.
-  const submittedTextRef = useRef('');
-  const [hasText, setHasText] = useState(false);
-  const [showsKeyboard, setShowsKeyboard] = useState(false);
-
-  useEffect(() => {
-    // `showSoftInputOnFocus` takes effect at the next focus.
-    inputRef.current?.blur();
-    if (isScreenFocused) {
-      inputRef.current?.focus();
-    }
-  }, [isScreenFocused, showsKeyboard]);
-
-  useEffect(() => {
-    // Only Android lets the user hide the keyboard. iOS also emits this event on a refocus.
-    if (Platform.OS !== 'android') {
-      return;
-    }
-    const subscription = Keyboard.addListener('keyboardDidHide', () =>
-      setShowsKeyboard(false),
-    );
-    return () => subscription.remove();
-  }, []);
-
-  const handleChangeText = (text: string): void => {
-    if (
-      text === submittedTextRef.current ||
-      !text.startsWith(submittedTextRef.current)
-    ) {
-      submittedTextRef.current = '';
-    }
-    textRef.current = text;
-    setHasText(text !== '');
-  };
-
-  const submitText = (text: string): void => {
-    const barcode = text.slice(submittedTextRef.current.length).trim();
-    submittedTextRef.current = text;
-    inputRef.current?.clear();
-    setHasText(false);
-    setShowsKeyboard(false);
-    if (barcode !== '') {
-      onSubmitBarcode(barcode);
-    }
-  };
-
+  const {inputProps, hasText, submitTypedText} =
+    useBarcodeField(onSubmitBarcode);
   return (
     <InputFrame
-      ref={inputRef}
+      {...inputProps}
       testID="barcode-input"
       aria-label={t('scanner.typeBarcode')}
       placeholder={t('scanner.typeBarcode')}
       appearance={isProminent ? 'outlined' : 'filled'}
       icon={isProminent ? 'barcode' : 'keyboard-outline'}
-      autoComplete="off"
-      enterKeyHint="go"
-      submitBehavior="submit"
-      showSoftInputOnFocus={showsKeyboard}
-      onPress={() => setShowsKeyboard(true)}
-      onChangeText={handleChangeText}
-      onSubmitEditing={event => submitText(event.nativeEvent.text)}
       style={hasText && typography.callNumber}
       trailing={
         hasText && (
@@ -90,10 +36,31 @@ export function BarcodeInput({onSubmitBarcode, isProminent}: Props): ReactNode {
             size={30}
             color="info"
             label={t('scanner.submit')}
-            onPress={() => submitText(textRef.current)}
+            onPress={submitTypedText}
           />
         )
       }
     />
   );
+});
+
+/** Receives a Bluetooth scanner's input during a step that has no barcode field. */
+export function HiddenBarcodeInput({
+  onSubmitBarcode,
+}: Pick<Props, 'onSubmitBarcode'>): ReactNode {
+  const {inputProps} = useBarcodeField(onSubmitBarcode);
+  return (
+    <TextInput
+      {...inputProps}
+      testID="hidden-barcode-input"
+      aria-hidden
+      tabIndex={-1}
+      style={styles.hidden}
+    />
+  );
 }
+
+// Android does not focus a view that has no size.
+const styles = StyleSheet.create({
+  hidden: {position: 'absolute', width: 1, height: 1, opacity: 0},
+});

@@ -30,7 +30,7 @@ export function ScanAlertModal({
   return (
     <View
       role="alertdialog"
-      aria-modal
+      accessibilityViewIsModal
       aria-label={label}
       style={StyleSheet.absoluteFill}>
       <Modal

@@ -1,4 +1,4 @@
-import {type ReactNode, useState} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDebounce} from 'use-debounce';
 import {
@@ -10,7 +10,7 @@ import {
   getErrorMessage,
 } from '../../i18n/errorMessages';
 import {Notice} from '../ui/Notice';
-import {ScanResult} from './ScanResult';
+import {NoticeStack} from './NoticeStack';
 
 /** A faster scan shows no progress, so that the screen does not flicker. */
 const PROGRESS_DELAY_MS = 500;
@@ -24,11 +24,6 @@ export function ScanNotices({
   const {t} = useTranslation();
   const {failures, waitingCount, submitBarcode, dismissFailure} = processor;
   const [isSlow] = useDebounce(waitingCount > 0, PROGRESS_DELAY_MS);
-  // Earlier failures are collapsed, so that they do not push the current result out of view.
-  const [expandedFailureId, setExpandedFailureId] = useState<string>();
-  const visibleFailures =
-    failures[0]?.id === expandedFailureId ? failures : failures.slice(0, 1);
-  const hiddenCount = failures.length - visibleFailures.length;
   return (
     <>
       {isSlow && waitingCount > 0 && (
@@ -38,38 +33,21 @@ export function ScanNotices({
           message={t('scanner.waiting', {count: waitingCount})}
         />
       )}
-      {visibleFailures.map(({id, barcode, error}) => (
-        <ScanResult key={id}>
-          <Notice
-            tone={isInformational(error) ? 'warning' : 'error'}
-            message={getErrorMessage(t, error)}
-            detail={
-              error.code === 'item_not_found'
-                ? describeUnknownBarcode(t, barcode)
-                : barcode
-            }
-            action={
-              error.isRetryable
-                ? {
-                    label: t('common.retry'),
-                    onPress: () => submitBarcode(barcode),
-                  }
-                : undefined
-            }
-            onDismiss={() => dismissFailure(id)}
-          />
-        </ScanResult>
-      ))}
-      {hiddenCount > 0 && (
-        <Notice
-          tone="error"
-          message={t('scanner.moreFailures', {count: hiddenCount})}
-          action={{
-            label: t('sync.review'),
-            onPress: () => setExpandedFailureId(failures[0]?.id),
-          }}
-        />
-      )}
+      <NoticeStack
+        notices={failures.map(({id, barcode, error}) => ({
+          id,
+          tone: isInformational(error) ? 'warning' : 'error',
+          message: getErrorMessage(t, error),
+          detail:
+            error.code === 'item_not_found'
+              ? describeUnknownBarcode(t, barcode)
+              : barcode,
+          action: error.isRetryable
+            ? {label: t('common.retry'), onPress: () => submitBarcode(barcode)}
+            : undefined,
+          onDismiss: () => dismissFailure(id),
+        }))}
+      />
     </>
   );
 }

@@ -24,7 +24,7 @@ export function LateExceptionsNotice(): ReactNode {
   const scans = isSheetOpen
     ? [...operations.lateExceptionScans.values()].slice(0, MAX_REVIEW_COUNT)
     : [];
-  const review = useMutation({
+  const reviewMutation = useMutation({
     mutationFn: () =>
       operations.saveOperations(
         scans.map(scan => ({...scan, hasLateException: false})),
@@ -49,13 +49,13 @@ export function LateExceptionsNotice(): ReactNode {
           footer={
             <Button
               title={t('sync.lateExceptionsDone')}
-              onPress={review.mutate}
-              isLoading={review.isPending}
+              onPress={reviewMutation.mutate}
+              isLoading={reviewMutation.isPending}
               isExpanded
             />
           }>
           <Text color="secondaryText">{t('sync.lateExceptionsMessage')}</Text>
-          <ErrorNotice error={review.error} />
+          <ErrorNotice error={reviewMutation.error} />
           <ListCard>
             {scans.map(({id, item, barcode, exceptionType}) => (
               <ItemRow key={id} item={item} barcode={barcode}>

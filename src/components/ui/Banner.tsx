@@ -7,7 +7,7 @@ import {Icon, type IconName} from './Icon';
 import {Row} from './Stack';
 import {Text} from './Text';
 
-type Props = {
+export type BannerProps = {
   tone: Tone;
   icon: IconName;
   title: string;
@@ -15,7 +15,7 @@ type Props = {
 };
 
 /** The next action after a scan: the largest element of the screen. Screen readers announce it. */
-export function Banner({tone, icon, title, detail}: Props): ReactNode {
+export function Banner({tone, icon, title, detail}: BannerProps): ReactNode {
   const {banner: backgroundColor, onBanner: color} =
     useTheme().theme.colors.tones[tone];
   useAnnouncement(detail ? `${title}. ${detail}` : title);

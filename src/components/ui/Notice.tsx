@@ -9,10 +9,10 @@ import {IconButton} from './IconButton';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-type Props = {
+export type NoticeProps = {
   tone: Tone;
   message: string;
-  detail?: string;
+  detail?: string | null;
   icon?: IconName;
   action?: {label: string; onPress: () => void};
   onDismiss?: () => void;
@@ -26,7 +26,7 @@ export function Notice({
   icon = 'alert-circle-outline',
   action,
   onDismiss,
-}: Props): ReactNode {
+}: NoticeProps): ReactNode {
   const {t} = useTranslation();
   const backgroundColor = useTheme().theme.colors.tones[tone].surface;
   useAnnouncement(tone === 'info' || tone === 'neutral' ? undefined : message);

@@ -65,6 +65,7 @@ export function Sheet({title, onClose, footer, children}: Props): ReactNode {
             />
           </Row>
           <ScrollView
+            keyboardShouldPersistTaps="always"
             style={styles.scrollView}
             contentContainerStyle={styles.content}>
             {children}

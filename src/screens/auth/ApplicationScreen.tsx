@@ -18,6 +18,7 @@ import {RadioRow} from '../../components/ui/SelectionRows';
 import {Text} from '../../components/ui/Text';
 import {useDeviceServices} from '../../context/DeviceServicesContext';
 import {useApi} from '../../context/StaffSessionContext';
+import {createEmailSchema} from '../../i18n/fieldSchemas';
 import type {ScreenProps} from '../../navigation/types';
 import type {ActivationApplication} from '../../types/api';
 import {librarySystemSchema} from '../../types/apiSchemas';
@@ -33,10 +34,7 @@ function createFormSchema(t: TFunction): z.ZodType<FormValues, FormValues> {
   return z
     .object({
       name: z.string().trim().min(1, t('application.nameRequired')),
-      contactEmail: z
-        .string()
-        .trim()
-        .pipe(z.email(t('common.emailInvalid'))),
+      contactEmail: createEmailSchema(t),
       librarySystem: librarySystemSchema,
       systemBaseUrl: z.string().trim(),
     })

@@ -25,9 +25,9 @@ export function SignInScreen({route}: ScreenProps<'SignIn'>): ReactNode {
   const {t} = useTranslation();
   const {language} = useSettings();
   const isOnline = useIsOnline();
-  const {signIn, username, lastInstitution} = useAuthentication();
+  const {signIn, user} = useAuthentication();
   const expiredUsername =
-    institution.id === lastInstitution?.id ? username : undefined;
+    institution.id === user?.institutionId ? user.username : undefined;
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
 
   const schema = z.object({

@@ -8,6 +8,7 @@ import {
 import {ExceptionBadge} from '../../components/items/ItemBadges';
 import {ItemSummary} from '../../components/items/ItemSummary';
 import {RoutingBanner} from '../../components/items/RoutingBanner';
+import {EarlierAlerts} from '../../components/scanner/EarlierAlerts';
 import {Scanner} from '../../components/scanner/Scanner';
 import {ScanResult} from '../../components/scanner/ScanResult';
 import {ErrorNotice} from '../../components/states/ErrorNotice';
@@ -15,7 +16,6 @@ import {LateExceptionsNotice} from '../../components/sync/LateExceptionsNotice';
 import {UnsentScansNotice} from '../../components/sync/UnsentScansNotice';
 import {Banner} from '../../components/ui/Banner';
 import {Button} from '../../components/ui/Button';
-import {Notice} from '../../components/ui/Notice';
 import {Row} from '../../components/ui/Stack';
 import {Text} from '../../components/ui/Text';
 import {useBranches} from '../../context/BranchContext';
@@ -99,14 +99,13 @@ export function ReshelvingScreen({
   const {t} = useTranslation();
   const {formatNumber} = useFormatters();
   const {getBranch} = useBranches();
-  const {processor, scanLog, alerts, dismissAlert} = useReshelving(branchId);
+  const {processor, scanLog, scanAlerts} = useReshelving(branchId);
   const {finishWorkSession, isFinishing, finishError} = useFinishWorkSession(
     {kind: 'reshelving', branchId},
     navigation.goBack,
   );
   const scan = processor.didLastScanFail ? undefined : scanLog.lastScan;
-  const count = scanLog.scansById.size - scanLog.countScans('notFound');
-  const earlierAlerts = alerts.filter(alert => alert.id !== scan?.id).reverse();
+  const count = scanLog.countInHouseUses();
 
   return (
     <Scanner
@@ -124,20 +123,19 @@ export function ReshelvingScreen({
       }
       notices={
         <>
+          <EarlierAlerts
+            scanAlerts={scanAlerts}
+            currentScanId={scan?.id}
+            describeAlert={({item, barcode}) => ({
+              tone: 'warning',
+              icon: 'alert-outline',
+              title: t(item ? 'reshelving.toDesk' : 'errors.item_not_found'),
+              detail: item?.title ?? barcode,
+            })}
+          />
           <UnsentScansNotice />
           <LateExceptionsNotice />
           <ErrorNotice error={finishError} />
-          {earlierAlerts.map(alert => (
-            <Notice
-              key={alert.id}
-              tone="warning"
-              message={t(
-                alert.item ? 'reshelving.toDesk' : 'errors.item_not_found',
-              )}
-              detail={alert.item?.title ?? alert.barcode}
-              onDismiss={() => dismissAlert(alert)}
-            />
-          ))}
         </>
       }
       footer={

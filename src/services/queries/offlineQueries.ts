@@ -58,15 +58,18 @@ export function persistOfflineQueries(
   });
 }
 
-/** Replaces a cached pull list row with the server's newer `hold`. */
+/** Replaces a cached pull list row with the server's newer `hold`, or removes it if that is null. */
 export function updateCachedHold(
   queryClient: QueryClient,
-  hold: HoldRequest,
+  holdId: string,
+  hold: HoldRequest | null,
 ): void {
   const queryKey = getPullListQueryKey();
   queryClient.setQueriesData<HoldRequest[]>({queryKey}, holds =>
-    holds?.some(({id}) => id === hold.id)
-      ? holds.map(cachedHold => (cachedHold.id === hold.id ? hold : cachedHold))
+    holds?.some(({id}) => id === holdId)
+      ? holds.flatMap(cachedHold =>
+          cachedHold.id === holdId ? (hold ?? []) : cachedHold,
+        )
       : undefined,
   );
   // A fetch in progress can predate `hold`, so it is restarted.

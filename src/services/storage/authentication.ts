@@ -5,7 +5,14 @@ import {openDeviceStorage} from './RecordStorage';
 const authenticationSchema = z.object({
   lastInstitution: z.object({id: z.string(), name: z.string()}).optional(),
   /** Removed at sign-out. Present without `staffSession` if the token expired. */
-  username: z.string().optional(),
+  user: z
+    .object({
+      institutionId: z.string(),
+      userId: z.string(),
+      username: z.string(),
+      timeZone: z.string(),
+    })
+    .optional(),
   staffSession: staffSessionSchema.optional(),
 });
 

@@ -9,6 +9,7 @@ import {AppError, convertToAppError} from '../../utils/errors';
 import {isShelvedAt} from '../../utils/items';
 import {findItemsInOrder} from '../../utils/reportRows';
 import {createReportContent} from '../../utils/reports';
+import {MARKS} from '../../utils/shelfReading';
 import type {Api} from '../api';
 import {fetchShelfRange} from './itemListDownloads';
 import {buildReport, type Stores} from './stores';
@@ -26,9 +27,7 @@ function createScanSubmission({
   scannedAt,
   result,
 }: Scan): ScanSubmission {
-  const isMark =
-    result === 'present' || result === 'missing' || result === 'outOfOrder';
-  return {id, barcode, scannedAt, result: isMark ? result : undefined};
+  return {id, barcode, scannedAt, result: MARKS.find(mark => mark === result)};
 }
 
 /** Sends operations to the server. A method resolves only if the server acknowledged. */
@@ -36,7 +35,10 @@ export class OperationUploader {
   constructor(
     private readonly api: Api,
     private readonly stores: Stores,
-    private readonly onHoldUpdated: (hold: HoldRequest) => void,
+    private readonly onHoldUpdated: (
+      holdId: string,
+      hold: HoldRequest | null,
+    ) => void,
   ) {}
 
   /** Returns the server's entries by scan id. At least one of `scans` has an entry. */
@@ -83,12 +85,13 @@ export class OperationUploader {
     try {
       const hold = await this.api.setPulledMark(holdId, pulled);
       requireEchoedId(hold.id, holdId);
-      this.onHoldUpdated(hold);
+      this.onHoldUpdated(holdId, hold);
     } catch (error) {
       // A hold that has left the pull list, usually by check-in, needs no mark.
       if (convertToAppError(error).code !== 'hold_closed') {
         throw error;
       }
+      this.onHoldUpdated(holdId, null);
     }
   }
 

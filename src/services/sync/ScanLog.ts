@@ -29,8 +29,8 @@ export class ScanLog {
     return this.listScans().flatMap(scan => scan.item ?? []);
   }
 
-  countScans(result: Scan['result']): number {
-    return this.scanCountsByResult.get(result) ?? 0;
+  countInHouseUses(): number {
+    return this.scansById.size - (this.scanCountsByResult.get('notFound') ?? 0);
   }
 
   /** Returns the number of barcodes whose latest scan has `result`. */

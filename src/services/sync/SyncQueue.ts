@@ -16,15 +16,13 @@ function applyScanEntry(scan: Scan, entry: ScanEntry, isLate: boolean): Scan {
   // An item that is marked missing is not on the shelf, so there is nothing to pull.
   const isNewException =
     exceptionType !== null && !scan.exceptionType && result !== 'missing';
-  // A check-in or check-out was final when it was stored. The item can have changed since.
-  const keepsItem = result === 'ok' && scan.result === 'ok';
   return {
     ...scan,
     status: 'acknowledged',
     barcode,
     result,
     exceptionType,
-    item: keepsItem ? scan.item : entry.item,
+    item: scan.isItemFinal ? scan.item : entry.item,
     clearedStatus: scan.clearedStatus ?? entry.clearedStatus,
     hasLateException: isLate && isNewException,
   };
@@ -108,11 +106,16 @@ export class SyncQueue {
         resolve(result);
       };
       const timer = setTimeout(
-        () => resolveResult(scan),
+        () => this.resultListenersByScanId.get(scan.id)?.(scan),
         SCAN_RESULT_TIMEOUT_MS,
       );
       this.resultListenersByScanId.set(scan.id, resolveResult);
     });
+  }
+
+  /** The cancelled waits never resolve. */
+  cancelScanResultWaits(): void {
+    this.resultListenersByScanId.clear();
   }
 
   private getNextOperation(): Operation | undefined {

@@ -7,6 +7,7 @@ import {
   type WorkSessionHeader,
   workSessionHeaderSchema,
 } from '../../types/workSessions';
+import {AppError} from '../../utils/errors';
 import {compareText} from '../../utils/shelfOrder';
 import type {RecordStorage} from '../storage/RecordStorage';
 import type {ChangeNotifier} from './ChangeNotifier';
@@ -68,9 +69,7 @@ export class WorkSessionStore {
   getWorkSession(workSessionId: string): LocalWorkSession {
     const workSession = this.findWorkSession(workSessionId);
     if (!workSession) {
-      throw new Error(
-        `No stored work session has workSessionId ${workSessionId}.`,
-      );
+      throw new AppError('work_session_not_found');
     }
     return workSession;
   }
@@ -120,6 +119,15 @@ export class WorkSessionStore {
         },
         [{type: 'report', workSessionId}],
       );
+    }
+  }
+
+  /** Removes all patron data of this account from the phone. */
+  async finishCheckOuts(): Promise<void> {
+    for (const {id, kind} of this.listActiveWorkSessions()) {
+      if (kind === 'checkOut') {
+        await this.finishWorkSession(id);
+      }
     }
   }
 

@@ -40,7 +40,7 @@ function AppliedChangeRow({
   onUndo,
 }: AppliedChange & {onUndo: () => Promise<void>}): ReactNode {
   const {t} = useTranslation();
-  const undo = useMutation({mutationFn: onUndo});
+  const undoMutation = useMutation({mutationFn: onUndo});
   const description = describeChange(t, change);
   useAnnouncement(`${item.title}. ${description}`);
   return (
@@ -53,14 +53,14 @@ function AppliedChangeRow({
         trailing={
           <Button
             title={t('common.undo')}
-            onPress={undo.mutate}
-            isLoading={undo.isPending}
+            onPress={undoMutation.mutate}
+            isLoading={undoMutation.isPending}
             isSecondary
             isPill
           />
         }
       />
-      <ErrorNotice error={undo.error} onRetry={undo.mutate} />
+      <ErrorNotice error={undoMutation.error} onRetry={undoMutation.mutate} />
     </ScanResult>
   );
 }
@@ -85,6 +85,7 @@ export function ChangeLocationScreen({
     return (
       <LocationEditor
         item={editedItem}
+        processor={processor}
         onSave={saveChange}
         onClose={closeEditor}
       />

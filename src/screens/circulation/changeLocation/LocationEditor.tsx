@@ -5,6 +5,8 @@ import {StyleSheet} from 'react-native';
 import {StatusBadge} from '../../../components/items/ItemBadges';
 import {ItemSummary} from '../../../components/items/ItemSummary';
 import {Screen, ScrollContent} from '../../../components/layout/Screen';
+import {HiddenBarcodeInput} from '../../../components/scanner/BarcodeInput';
+import {ScanNotices} from '../../../components/scanner/ScanNotices';
 import {ErrorNotice} from '../../../components/states/ErrorNotice';
 import {OfflineNotice} from '../../../components/states/OfflineNotice';
 import {Button} from '../../../components/ui/Button';
@@ -14,12 +16,15 @@ import {Section} from '../../../components/ui/Section';
 import {RadioRow, SwitchRow} from '../../../components/ui/SelectionRows';
 import {Column, Row} from '../../../components/ui/Stack';
 import {useBranches} from '../../../context/BranchContext';
-import {useAndroidBack} from '../../../hooks/useAndroidBack';
+import type {ScanProcessor} from '../../../hooks/useScanProcessor';
+import {useStepBack} from '../../../hooks/useStepBack';
 import {spacing} from '../../../theme';
 import type {Item, LocationChange} from '../../../types/api';
 
 type Props = {
   item: Item;
+  /** Holds further scans until the editor closes. */
+  processor: ScanProcessor;
   onSave: (
     item: Item,
     change: LocationChange,
@@ -28,21 +33,26 @@ type Props = {
   onClose: () => void;
 };
 
-export function LocationEditor({item, onSave, onClose}: Props): ReactNode {
+export function LocationEditor({
+  item,
+  processor,
+  onSave,
+  onClose,
+}: Props): ReactNode {
   const {t} = useTranslation();
   const branch = useBranches().getBranch(item.branchId);
   const [field, setField] = useState<'permanent' | 'temporary'>('temporary');
   const [location, setLocation] = useState<string>();
   const [appliesToNextScans, setAppliesToNextScans] = useState(false);
-  const saving = useMutation({
+  const saveMutation = useMutation({
     mutationFn: (change: LocationChange) =>
       onSave(item, change, appliesToNextScans),
   });
-  useAndroidBack(onClose);
+  useStepBack(onClose);
 
   const saveLocation = (): void => {
     if (location) {
-      saving.mutate(
+      saveMutation.mutate(
         field === 'permanent'
           ? {permanentLocation: location}
           : {temporaryLocation: location},
@@ -54,14 +64,13 @@ export function LocationEditor({item, onSave, onClose}: Props): ReactNode {
     <Screen
       title={t('tasks.changeLocation')}
       subtitle={branch.name}
-      onBack={onClose}
       footerNotice={
         <>
           <OfflineNotice message={t('offline.changeLocation')} />
-          {saving.isError && (
+          {saveMutation.isError && (
             <ErrorNotice
-              error={saving.error}
-              onRetry={() => saving.mutate(saving.variables)}
+              error={saveMutation.error}
+              onRetry={() => saveMutation.mutate(saveMutation.variables)}
             />
           )}
           <SwitchRow
@@ -78,11 +87,12 @@ export function LocationEditor({item, onSave, onClose}: Props): ReactNode {
           title={t('common.save')}
           onPress={saveLocation}
           isDisabled={!location}
-          isLoading={saving.isPending}
+          isLoading={saveMutation.isPending}
           isExpanded
         />
       }>
       <ScrollContent>
+        <ScanNotices processor={processor} />
         <Card>
           <ItemSummary item={item}>
             <StatusBadge status={item.status} />
@@ -107,8 +117,8 @@ export function LocationEditor({item, onSave, onClose}: Props): ReactNode {
             {item.temporaryLocation !== null && (
               <Button
                 title={t('changeLocation.clear')}
-                onPress={() => saving.mutate({temporaryLocation: null})}
-                isDisabled={saving.isPending}
+                onPress={() => saveMutation.mutate({temporaryLocation: null})}
+                isDisabled={saveMutation.isPending}
                 isSecondary
                 isPill
               />
@@ -127,6 +137,7 @@ export function LocationEditor({item, onSave, onClose}: Props): ReactNode {
           />
         </Section>
       </ScrollContent>
+      <HiddenBarcodeInput onSubmitBarcode={processor.submitBarcode} />
     </Screen>
   );
 }

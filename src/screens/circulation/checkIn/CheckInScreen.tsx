@@ -3,7 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {TASK_APPEARANCES} from '../../../components/appearances';
 import {ClearedStatusBadge} from '../../../components/items/ItemBadges';
 import {ItemSummary} from '../../../components/items/ItemSummary';
-import {RoutingBanner} from '../../../components/items/RoutingBanner';
+import {
+  RoutingBanner,
+  useDescribeRouting,
+} from '../../../components/items/RoutingBanner';
+import {EarlierAlerts} from '../../../components/scanner/EarlierAlerts';
 import {Scanner} from '../../../components/scanner/Scanner';
 import {ScanResult} from '../../../components/scanner/ScanResult';
 import {ErrorNotice} from '../../../components/states/ErrorNotice';
@@ -21,7 +25,8 @@ export function CheckInScreen({
   const {branchId} = route.params;
   const {t} = useTranslation();
   const {getBranch} = useBranches();
-  const {processor, workSession, scanLog} = useCheckIn(branchId);
+  const {processor, workSession, scanLog, scanAlerts} = useCheckIn(branchId);
+  const describeRouting = useDescribeRouting();
   const {finishWorkSession, isFinishing, finishError} = useFinishWorkSession(
     {kind: 'checkIn', branchId},
     navigation.goBack,
@@ -44,6 +49,14 @@ export function CheckInScreen({
       }
       notices={
         <>
+          <EarlierAlerts
+            scanAlerts={scanAlerts}
+            currentScanId={scan?.id}
+            describeAlert={alert => ({
+              ...describeRouting(alert),
+              detail: alert.item.title,
+            })}
+          />
           <OfflineNotice message={t('offline.checkIn')} />
           <ErrorNotice error={finishError} />
         </>

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Screen, ScrollContent} from '../../../components/layout/Screen';
+import {HiddenBarcodeInput} from '../../../components/scanner/BarcodeInput';
 import {ScanNotices} from '../../../components/scanner/ScanNotices';
 import {EmptyState} from '../../../components/states/EmptyState';
 import {Banner} from '../../../components/ui/Banner';
@@ -13,7 +14,7 @@ import {PatronRow} from './PatronRow';
 type Props = {
   patron: Patron;
   branchName: string;
-  /** Has the failures of items that were scanned before the block was known. */
+  /** Refuses each item that a Bluetooth scanner still sends. */
   processor: ScanProcessor;
   onChangePatron: () => void;
 };
@@ -58,6 +59,7 @@ export function BlockedPatron({
           message={t('checkOut.scanningOffGuidance')}
         />
       </ScrollContent>
+      <HiddenBarcodeInput onSubmitBarcode={processor.submitBarcode} />
     </Screen>
   );
 }

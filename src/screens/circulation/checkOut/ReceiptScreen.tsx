@@ -30,6 +30,7 @@ import {useSyncServices} from '../../../context/SyncQueueContext';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useReceipt} from '../../../hooks/useReceipt';
 import {useFinishWorkSession} from '../../../hooks/useWorkSession';
+import {createEmailSchema} from '../../../i18n/fieldSchemas';
 import type {ScreenProps} from '../../../navigation/types';
 import type {Item} from '../../../types/api';
 
@@ -89,10 +90,7 @@ export function ReceiptScreen({
   const {control, handleSubmit} = useForm({
     resolver: zodResolver(
       z.object({
-        emailAddress: z
-          .string()
-          .trim()
-          .pipe(z.email(t('common.emailInvalid'))),
+        emailAddress: createEmailSchema(t),
       }),
     ),
     defaultValues: {emailAddress: ''},

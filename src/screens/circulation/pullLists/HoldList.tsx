@@ -51,7 +51,7 @@ export function HoldList({
   const navigation = useNavigation();
   const {formatTime} = useFormatters();
   const {query, setPulledMark} = usePullList();
-  const marking = useMutation({
+  const markMutation = useMutation({
     mutationFn: (hold: HoldRequest) => setPulledMark(hold, !hold.pulled),
   });
   const [holdType, setHoldType] = useState<HoldType | null>(null);
@@ -86,8 +86,8 @@ export function HoldList({
               isFlush
               title={title}
               detail={t('pullLists.progress', {
-                done: counts.pulled,
-                total: counts.open,
+                done: counts.pulledCount,
+                total: counts.openCount,
               })}
               leading={<Avatar icon="map-marker-outline" />}
               trailing={<Icon name="chevron-down" color="info" />}
@@ -122,7 +122,7 @@ export function HoldList({
         renderRow={hold => (
           <HoldRow
             hold={hold}
-            onTogglePulled={() => marking.mutate(hold)}
+            onTogglePulled={() => markMutation.mutate(hold)}
             onOpen={() => setOpenHoldId(hold.id)}
           />
         )}
@@ -142,7 +142,7 @@ export function HoldList({
         }
       />
       <Column style={styles.overlay}>
-        <ErrorNotice error={marking.error} />
+        <ErrorNotice error={markMutation.error} />
         <Touchable
           onPress={() => navigation.navigate('PullListScanner')}
           style={styles.scanButton}>
@@ -155,7 +155,7 @@ export function HoldList({
       {openHold && (
         <HoldSheet
           hold={openHold}
-          onTogglePulled={() => marking.mutate(openHold)}
+          onTogglePulled={() => markMutation.mutate(openHold)}
           onClose={() => setOpenHoldId(undefined)}
         />
       )}

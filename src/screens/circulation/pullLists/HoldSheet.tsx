@@ -36,7 +36,7 @@ function GroupPicker({
     queryKey: ['circulationGroups'],
     queryFn: () => api.listCirculationGroups(),
   });
-  const forwarding = useMutation({
+  const forwardMutation = useMutation({
     mutationFn: (groupId: string) => api.forwardHold(hold.id, groupId),
     onSuccess: onForwarded,
   });
@@ -61,7 +61,7 @@ function GroupPicker({
   }
   return (
     <>
-      <ErrorNotice error={forwarding.error} />
+      <ErrorNotice error={forwardMutation.error} />
       <OptionList
         label={t('pullLists.forward')}
         options={groupsQuery.data.map(group => ({
@@ -69,12 +69,12 @@ function GroupPicker({
           label: group.name,
         }))}
         selectedValue={
-          forwarding.isPending
-            ? forwarding.variables
+          forwardMutation.isPending
+            ? forwardMutation.variables
             : (hold.circulationGroupId ?? undefined)
         }
         onSelect={groupId =>
-          !forwarding.isPending && forwarding.mutate(groupId)
+          !forwardMutation.isPending && forwardMutation.mutate(groupId)
         }
       />
     </>
@@ -93,7 +93,7 @@ export function HoldSheet({hold, onTogglePulled, onClose}: Props): ReactNode {
     await query.refetch();
     onClose();
   };
-  const dismissal = useMutation({
+  const dismissMutation = useMutation({
     mutationFn: () => api.dismissCancelledHold(hold.id),
     onSuccess: refetchAndClose,
   });
@@ -125,13 +125,13 @@ export function HoldSheet({hold, onTogglePulled, onClose}: Props): ReactNode {
           message={hold.staffNote}
         />
       ) : null}
-      <ErrorNotice error={dismissal.error} />
+      <ErrorNotice error={dismissMutation.error} />
       {hold.cancelled ? (
         <Button
           title={t('pullLists.dismiss')}
           icon="playlist-remove"
-          onPress={dismissal.mutate}
-          isLoading={dismissal.isPending}
+          onPress={dismissMutation.mutate}
+          isLoading={dismissMutation.isPending}
         />
       ) : (
         <Button

@@ -26,7 +26,7 @@ function getAppearance({location, counts}: LocationCounts): Appearance {
   if (location === null) {
     return {icon: 'map-marker-multiple-outline', tone: 'info'};
   }
-  return counts.toPull === 0
+  return counts.toPullCount === 0
     ? {icon: 'check', tone: 'success'}
     : {icon: 'map-marker-outline', tone: 'warning'};
 }
@@ -52,10 +52,13 @@ export function LocationPicker({
       detail={
         location === null
           ? t('pullLists.sortOrder')
-          : t('pullLists.progress', {done: counts.pulled, total: counts.open})
+          : t('pullLists.progress', {
+              done: counts.pulledCount,
+              total: counts.openCount,
+            })
       }
       leading={<Avatar {...getAppearance({location, counts})} />}
-      trailing={<Text variant="heading">{counts.toPull}</Text>}
+      trailing={<Text variant="heading">{counts.toPullCount}</Text>}
       hasChevron
       onPress={() => onSelect(location)}
     />
@@ -77,17 +80,17 @@ export function LocationPicker({
               counts={[
                 {
                   label: t('pullLists.toPull'),
-                  count: totals.toPull,
+                  count: totals.toPullCount,
                   color: 'info',
                 },
                 {
                   label: t('pullLists.pulled'),
-                  count: totals.pulled,
+                  count: totals.pulledCount,
                   color: 'success',
                 },
                 {
                   label: t('pullLists.cancelled'),
-                  count: totals.cancelled,
+                  count: totals.cancelledCount,
                   color: 'error',
                 },
               ]}

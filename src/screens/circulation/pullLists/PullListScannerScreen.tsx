@@ -3,12 +3,13 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TASK_APPEARANCES} from '../../../components/appearances';
 import {ItemSummary} from '../../../components/items/ItemSummary';
-import {RoutingBanner} from '../../../components/items/RoutingBanner';
+import {useDescribeRouting} from '../../../components/items/RoutingBanner';
+import {EarlierAlerts} from '../../../components/scanner/EarlierAlerts';
 import {Scanner} from '../../../components/scanner/Scanner';
 import {ScanResult} from '../../../components/scanner/ScanResult';
 import {ErrorNotice} from '../../../components/states/ErrorNotice';
 import {OfflineNotice} from '../../../components/states/OfflineNotice';
-import {Banner} from '../../../components/ui/Banner';
+import {Banner, type BannerProps} from '../../../components/ui/Banner';
 import {Button} from '../../../components/ui/Button';
 import {Notice} from '../../../components/ui/Notice';
 import {useStaffSession} from '../../../context/StaffSessionContext';
@@ -23,40 +24,32 @@ import {
   findNextHoldToPull,
   isPulledByAnotherUser,
 } from '../../../utils/pullLists';
+import {AllPulledNotice} from './PullProgress';
 
-function HoldBanner({hold}: {hold: HoldRequest}): ReactNode {
+function useDescribeHold(): (hold: HoldRequest) => BannerProps {
   const {t} = useTranslation();
   const {userId} = useStaffSession();
-  if (hold.cancelled) {
-    return (
-      <Banner
-        tone="error"
-        icon="close-circle-outline"
-        title={t('pullLists.returnToShelf')}
-      />
-    );
-  }
-  if (isPulledByAnotherUser(hold, userId)) {
-    return (
-      <Banner
-        tone="warning"
-        icon="account-alert-outline"
-        title={t('pullLists.alreadyPulledBy', {name: hold.pulledByName})}
-      />
-    );
-  }
-  if (!hold.pulled) {
-    return (
-      <Banner tone="neutral" icon="undo" title={t('pullLists.notPulled')} />
-    );
-  }
-  return (
-    <RoutingBanner
-      routing={hold.routing}
-      destinationBranchId={hold.pickupBranchId}
-      item={hold.item}
-    />
-  );
+  const describeRouting = useDescribeRouting();
+  return hold => {
+    if (hold.cancelled) {
+      return {
+        tone: 'error',
+        icon: 'close-circle-outline',
+        title: t('pullLists.returnToShelf'),
+      };
+    }
+    if (isPulledByAnotherUser(hold, userId)) {
+      return {
+        tone: 'warning',
+        icon: 'account-alert-outline',
+        title: t('pullLists.alreadyPulledBy', {name: hold.pulledByName}),
+      };
+    }
+    if (!hold.pulled) {
+      return {tone: 'neutral', icon: 'undo', title: t('pullLists.notPulled')};
+    }
+    return describeRouting({...hold, destinationBranchId: hold.pickupBranchId});
+  };
 }
 
 export function PullListScannerScreen({
@@ -64,21 +57,22 @@ export function PullListScannerScreen({
 }: ScreenProps<'PullListScanner'>): ReactNode {
   const {t} = useTranslation();
   const {userId} = useStaffSession();
+  const describeHold = useDescribeHold();
   const {setPulledMark} = usePullList();
-  const {processor, holds, lastScan} = usePullListScanner();
-  const undo = useMutation({
+  const {processor, holds, lastScan, scanAlerts} = usePullListScanner();
+  const undoMutation = useMutation({
     mutationFn: (hold: HoldRequest) => setPulledMark(hold, false),
   });
   const counts = countHolds(holds);
-  const hold = processor.didLastScanFail ? undefined : lastScan?.hold;
+  const scan = processor.didLastScanFail ? undefined : lastScan;
   const nextItem = lastScan && findNextHoldToPull(holds, lastScan.hold)?.item;
 
   return (
     <Scanner
       title={t('tasks.pullLists')}
       subtitle={t('pullLists.progress', {
-        done: counts.pulled,
-        total: counts.open,
+        done: counts.pulledCount,
+        total: counts.openCount,
       })}
       processor={processor}
       emptyState={
@@ -92,6 +86,14 @@ export function PullListScannerScreen({
       }
       notices={
         <>
+          <EarlierAlerts
+            scanAlerts={scanAlerts}
+            currentScanId={scan?.id}
+            describeAlert={({hold}) => ({
+              ...describeHold(hold),
+              detail: hold.item.title,
+            })}
+          />
           {nextItem && (
             <Notice
               tone="info"
@@ -102,24 +104,18 @@ export function PullListScannerScreen({
               detail={`${getEffectiveLocation(nextItem)} · ${nextItem.title}`}
             />
           )}
-          {counts.open > 0 && counts.toPull === 0 && (
-            <Notice
-              tone="success"
-              icon="check-all"
-              message={t('pullLists.allPulled')}
-            />
-          )}
+          <AllPulledNotice counts={counts} />
           <OfflineNotice message={t('offline.pullListLoaded')} />
-          <ErrorNotice error={undo.error} />
+          <ErrorNotice error={undoMutation.error} />
         </>
       }
       footer={
         <>
-          {hold?.pulled && canChangeMark(hold, userId) && (
+          {scan?.hold.pulled && canChangeMark(scan.hold, userId) && (
             <Button
               title={t('common.undo')}
               icon="undo"
-              onPress={() => undo.mutate(hold)}
+              onPress={() => undoMutation.mutate(scan.hold)}
               isSecondary
               isExpanded
             />
@@ -131,15 +127,15 @@ export function PullListScannerScreen({
           />
         </>
       }>
-      {hold && (
-        <ScanResult key={lastScan?.id}>
-          <HoldBanner hold={hold} />
-          <ItemSummary item={hold.item} />
-          {hold.staffNote ? (
+      {scan && (
+        <ScanResult key={scan.id}>
+          <Banner {...describeHold(scan.hold)} />
+          <ItemSummary item={scan.hold.item} />
+          {scan.hold.staffNote ? (
             <Notice
               tone="warning"
               icon="note-text-outline"
-              message={hold.staffNote}
+              message={scan.hold.staffNote}
             />
           ) : null}
         </ScanResult>

@@ -4,21 +4,30 @@ import {ProgressBar} from '../../../components/charts/ProgressBar';
 import {Notice} from '../../../components/ui/Notice';
 import type {HoldCounts} from '../../../utils/pullLists';
 
-export function PullProgress({counts}: {counts: HoldCounts}): ReactNode {
+type Props = {counts: HoldCounts};
+
+export function AllPulledNotice({counts}: Props): ReactNode {
   const {t} = useTranslation();
+  return (
+    counts.openCount > 0 &&
+    counts.toPullCount === 0 && (
+      <Notice
+        tone="success"
+        icon="check-all"
+        message={t('pullLists.allPulled')}
+      />
+    )
+  );
+}
+
+export function PullProgress({counts}: Props): ReactNode {
   return (
     <>
       <ProgressBar
-        segments={[{tone: 'success', count: counts.pulled}]}
-        totalCount={counts.open}
+        segments={[{tone: 'success', count: counts.pulledCount}]}
+        totalCount={counts.openCount}
       />
-      {counts.open > 0 && counts.toPull === 0 && (
-        <Notice
-          tone="success"
-          icon="check-all"
-          message={t('pullLists.allPulled')}
-        />
-      )}
+      <AllPulledNotice counts={counts} />
     </>
   );
 }

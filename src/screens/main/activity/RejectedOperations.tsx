@@ -39,10 +39,10 @@ export function RejectedOperations(): ReactNode {
   const {operations} = useSyncState();
   const rejectedOperations = [...operations.rejectedOperations.values()];
   const [isConfirmationOpen, setIsConfirmationOpen] = useState(false);
-  const retry = useMutation({
+  const retryMutation = useMutation({
     mutationFn: () => operations.retryRejectedOperations(),
   });
-  const removal = useMutation({
+  const discardMutation = useMutation({
     mutationFn: () => operations.removeOperations(rejectedOperations),
     onSettled: () => setIsConfirmationOpen(false),
   });
@@ -77,7 +77,7 @@ export function RejectedOperations(): ReactNode {
           />
         )}
       </ListCard>
-      <ErrorNotice error={retry.error ?? removal.error} />
+      <ErrorNotice error={retryMutation.error ?? discardMutation.error} />
       <Row isWrapping>
         <Button
           title={t('sync.discard')}
@@ -87,8 +87,8 @@ export function RejectedOperations(): ReactNode {
         />
         <Button
           title={t('sync.sendAgain')}
-          onPress={retry.mutate}
-          isLoading={retry.isPending}
+          onPress={retryMutation.mutate}
+          isLoading={retryMutation.isPending}
           isExpanded
         />
       </Row>
@@ -97,7 +97,7 @@ export function RejectedOperations(): ReactNode {
           title={t('sync.discardTitle')}
           message={t('sync.discardMessage')}
           confirmLabel={t('sync.discard')}
-          onConfirm={removal.mutate}
+          onConfirm={discardMutation.mutate}
           onCancel={() => setIsConfirmationOpen(false)}
         />
       )}

@@ -29,6 +29,12 @@ export function HomeScreen(): ReactNode {
   const {shortTitle, tone, icon} = useSyncStatus();
   const {holds = []} = usePullList();
 
+  // The tile is for the next patron. Only Resume continues with the previous one.
+  const startCheckOut = async (): Promise<void> => {
+    await workSessions.finishCheckOuts().catch(console.warn);
+    navigate('CheckOut', {branchId});
+  };
+
   const filterPermittedTiles = (
     tiles: (Tile & {permission: Permission})[],
   ): Tile[] => tiles.filter(tile => permissions.includes(tile.permission));
@@ -41,12 +47,12 @@ export function HomeScreen(): ReactNode {
     {
       task: 'checkOut',
       permission: 'circulation.checkout',
-      onPress: () => navigate('CheckOut', {branchId}),
+      onPress: startCheckOut,
     },
     {
       task: 'pullLists',
       permission: 'holds.pull',
-      count: countHolds(holds).toPull,
+      count: countHolds(holds).toPullCount,
       onPress: () => navigate('Tabs', {screen: 'PullLists'}),
     },
     {

@@ -19,7 +19,8 @@ export function ResumeCard({
   const openWorkSession = useOpenWorkSession();
   const {operations, itemLists} = useSyncState();
   const {id, kind, branchId, location, patron} = workSession;
-  const {scansById, latestScansByBarcode} = operations.getScanLog(id);
+  const scanLog = operations.getScanLog(id);
+  const {latestScansByBarcode} = scanLog;
 
   const checklistItems =
     kind === 'shelfReading' ? itemLists.getItemList(id).items : [];
@@ -34,7 +35,9 @@ export function ResumeCard({
         })
       : t('common.itemCount', {
           count:
-            kind === 'reshelving' ? scansById.size : latestScansByBarcode.size,
+            kind === 'reshelving'
+              ? scanLog.countInHouseUses()
+              : latestScansByBarcode.size,
         });
 
   return (

@@ -16,13 +16,7 @@ export function SignOutRow(): ReactNode {
     operations.pendingOperations.size + operations.rejectedOperations.size > 0;
 
   const finishCheckOutsAndSignOut = async (): Promise<void> => {
-    // Finishing a check-out removes its patron from the phone.
-    const checkOuts = workSessions
-      .listActiveWorkSessions()
-      .filter(({kind}) => kind === 'checkOut');
-    await Promise.allSettled(
-      checkOuts.map(({id}) => workSessions.finishWorkSession(id)),
-    );
+    await workSessions.finishCheckOuts().catch(console.warn);
     signOut();
   };
 

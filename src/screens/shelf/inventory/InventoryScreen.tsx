@@ -51,7 +51,14 @@ function InventoryCounts({scanLog}: {scanLog: ScanLog}): ReactNode {
   );
 }
 
-function InventoryResult({scan}: {scan: Scan}): ReactNode {
+/** Without a complete item list, nothing suggests that an unlisted item must be set aside. */
+function InventoryResult({
+  scan,
+  isListComplete,
+}: {
+  scan: Scan;
+  isListComplete: boolean;
+}): ReactNode {
   const {t} = useTranslation();
   const {item, barcode, exceptionType} = scan;
   if (scan.result === 'unclassified') {
@@ -60,7 +67,9 @@ function InventoryResult({scan}: {scan: Scan}): ReactNode {
         <Banner
           tone="neutral"
           icon="tray-arrow-down"
-          title={t('report.lists.unclassified')}
+          title={t(
+            isListComplete ? 'report.lists.unclassified' : 'reshelving.saved',
+          )}
           detail={t('inventory.unclassifiedDetail', {barcode})}
         />
       </PendingScanResult>
@@ -152,7 +161,10 @@ export function InventoryScreen({
       }>
       {scan && (
         <ScanResult key={scan.id}>
-          <InventoryResult scan={scan} />
+          <InventoryResult
+            scan={scan}
+            isListComplete={download.itemList.isComplete}
+          />
         </ScanResult>
       )}
     </Scanner>

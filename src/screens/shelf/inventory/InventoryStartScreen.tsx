@@ -34,7 +34,7 @@ export function InventoryStartScreen({
         workSession.location === location,
     );
 
-  const start = useMutation({
+  const startMutation = useMutation({
     mutationFn: async () =>
       activeInventory ??
       workSessions.startWorkSession({
@@ -54,14 +54,14 @@ export function InventoryStartScreen({
     <Screen
       title={t('tasks.inventory')}
       subtitle={branch.name}
-      footerNotice={<ErrorNotice error={start.error} />}
+      footerNotice={<ErrorNotice error={startMutation.error} />}
       footer={
         <Button
           title={t(activeInventory ? 'home.resume' : 'inventory.start')}
           icon="barcode-scan"
-          onPress={start.mutate}
+          onPress={startMutation.mutate}
           isDisabled={!location}
-          isLoading={start.isPending}
+          isLoading={startMutation.isPending}
           isExpanded
         />
       }>

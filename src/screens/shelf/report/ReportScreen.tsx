@@ -25,7 +25,8 @@ export function ReportScreen({route}: ScreenProps<'Report'>): ReactNode {
   const {t} = useTranslation();
   const formatters = useFormatters();
   const branchName = useBranches().getBranch(workSession.branchId).name;
-  const {lists, archiveQuery, isProvisional, sharing} = useReport(workSession);
+  const {lists, archiveQuery, isProvisional, shareMutation} =
+    useReport(workSession);
   const [openRow, setOpenRow] = useState<ReportRow>();
   const headerProps = {
     title: t(`report.titles.${workSession.kind}`),
@@ -59,7 +60,7 @@ export function ReportScreen({route}: ScreenProps<'Report'>): ReactNode {
   }
 
   const shareReport = (): void =>
-    sharing.mutate(
+    shareMutation.mutate(
       createReportFile(t, formatters, {
         workSession,
         branchName,
@@ -70,13 +71,13 @@ export function ReportScreen({route}: ScreenProps<'Report'>): ReactNode {
   return (
     <Screen
       {...headerProps}
-      footerNotice={<ErrorNotice error={sharing.error} />}
+      footerNotice={<ErrorNotice error={shareMutation.error} />}
       footer={
         <Button
           title={t('report.share')}
           icon="share-variant-outline"
           onPress={shareReport}
-          isLoading={sharing.isPending}
+          isLoading={shareMutation.isPending}
           isExpanded
         />
       }>

@@ -1,14 +1,12 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {REPORT_LIST_TONES} from '../../../components/appearances';
 import {CountRow} from '../../../components/charts/CountRow';
 import {ProgressBar} from '../../../components/charts/ProgressBar';
 import type {ChecklistState} from '../../../hooks/useChecklist';
 import {sumNumbers} from '../../../utils/arrays';
-import {listUncheckedItems} from '../../../utils/shelfReading';
+import {listUncheckedItems, MARKS} from '../../../utils/shelfReading';
 import {ItemListProgress} from '../ItemListProgress';
-import {REPORT_LIST_TONES} from '../../../components/appearances';
-
-const MARKS = ['present', 'missing', 'outOfOrder'] as const;
 
 export function ChecklistCounts({
   workSession,

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {REPORT_LIST_TONES} from '../../../components/appearances';
 import {
   ClearedStatusBadge,
+  ExceptionBadge,
   StatusBadge,
 } from '../../../components/items/ItemBadges';
 import {ItemRow} from '../../../components/items/ItemRow';
@@ -93,7 +94,10 @@ export const ChecklistRow = memo(function ChecklistRowContent({
       detail={isNext ? t('common.next', {item: item.title}) : item.title}
       trailing={markButtons}
       style={isNext && styles.nextRow}>
-      {(showsStatus || wasMissing || result === 'outOfOrder') && (
+      {(showsStatus ||
+        item.hasOpenHold ||
+        wasMissing ||
+        result === 'outOfOrder') && (
         <BadgeRow>
           {result === 'outOfOrder' && (
             <Badge
@@ -103,6 +107,7 @@ export const ChecklistRow = memo(function ChecklistRowContent({
             />
           )}
           {wasMissing && <ClearedStatusBadge clearedStatus="missing" />}
+          {item.hasOpenHold && <ExceptionBadge exceptionType="onHold" />}
           {showsStatus && <StatusBadge status={item.status} />}
         </BadgeRow>
       )}

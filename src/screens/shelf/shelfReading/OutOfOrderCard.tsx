@@ -81,7 +81,7 @@ export function OutOfOrderCard({
   const neighbors = listedItem
     ? findListedNeighbors(checklist, listedItem)
     : neighborsQuery.data;
-  const continuation = useMutation({
+  const continueMutation = useMutation({
     mutationFn: (startItem: ShelfItem) => markItem(startItem, 'present'),
     onSuccess: onClose,
   });
@@ -117,7 +117,7 @@ export function OutOfOrderCard({
             needsReshelving={needsReshelving && !neighborsQuery.isLoading}
             neighbors={neighbors}
           />
-          <ErrorNotice error={continuation.error} />
+          <ErrorNotice error={continueMutation.error} />
         </ScrollView>
         {waitingCount > 0 && (
           <Notice
@@ -133,8 +133,8 @@ export function OutOfOrderCard({
         {listedItem && getShelfPosition(checklist, listedItem) === 'later' && (
           <Button
             title={t('shelfReading.continueFromHere')}
-            onPress={() => continuation.mutate(listedItem)}
-            isLoading={continuation.isPending}
+            onPress={() => continueMutation.mutate(listedItem)}
+            isLoading={continueMutation.isPending}
             isSecondary
           />
         )}

@@ -15,7 +15,7 @@ import {SegmentedControl} from '../../../components/ui/SegmentedControl';
 import {useBranches} from '../../../context/BranchContext';
 import {useApi} from '../../../context/StaffSessionContext';
 import {useSyncServices} from '../../../context/SyncQueueContext';
-import {useAndroidBack} from '../../../hooks/useAndroidBack';
+import {useStepBack} from '../../../hooks/useStepBack';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {Item} from '../../../types/api';
 import {getEffectiveLocation} from '../../../utils/items';
@@ -50,10 +50,10 @@ export function ShelfRangeForm({
   const {itemLists, workSessions} = useSyncServices();
   const [countText, setCountText] = useState(String(DEFAULT_SHELF_LIST_COUNT));
   const count = parseRequestedCount(countText);
-  useAndroidBack(onBack);
+  useStepBack(onBack);
 
   // The work session starts only once its first page has arrived. The checklist loads the others.
-  const start = useMutation({
+  const startMutation = useMutation({
     mutationFn: async (requestedCount: number) => {
       const firstPage = await api.listShelfItems({
         startBarcode: startItem.barcode,
@@ -72,7 +72,7 @@ export function ShelfRangeForm({
   });
   const loadList = (): void => {
     if (count) {
-      start.mutate(count, {onSuccess: onStarted});
+      startMutation.mutate(count, {onSuccess: onStarted});
     }
   };
 
@@ -80,14 +80,15 @@ export function ShelfRangeForm({
     <Screen
       title={t('tasks.shelfReading')}
       subtitle={getBranch(startItem.branchId).name}
-      onBack={onBack}
-      footerNotice={<ErrorNotice error={start.error} onRetry={loadList} />}
+      footerNotice={
+        <ErrorNotice error={startMutation.error} onRetry={loadList} />
+      }
       footer={
         <Button
           title={t('shelfReading.load')}
           onPress={loadList}
           isDisabled={!count}
-          isLoading={start.isPending}
+          isLoading={startMutation.isPending}
           isExpanded
         />
       }>
