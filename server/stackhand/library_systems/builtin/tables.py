@@ -139,6 +139,11 @@ class ItemRow(SQLModel, table=True):
     status: ItemStatus = Field(default=ItemStatus.AVAILABLE, sa_type=create_enum_type(ItemStatus))
     # Derived from the hold table, so that a pull list reads only the items that it shows.
     has_open_hold: bool = Field(default=False, sa_column_kwargs={"server_default": "false"})
+    # The values of the last import. The next one applies only the values that differ from these.
+    imported_status: ItemStatus | None = Field(default=None, sa_type=create_enum_type(ItemStatus))
+    imported_branch_id: int | None = None
+    imported_permanent_location: str | None = None
+    imported_temporary_location: str | None = None
 
 
 class PatronRow(SQLModel, table=True):
