@@ -31,6 +31,12 @@ textarea {
   outline: none;
 }
 
+/* On a phone, a covered screen keeps its layout. Without one, a virtualized list renders all rows. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* Android's fonts. react-native-web gives every top-level Text dir="auto". */
 body :is([dir='auto'], input, textarea) {
   font-family: Roboto, sans-serif;

@@ -1,9 +1,9 @@
-import {makeStyles, Skeleton} from '@rneui/themed';
+import {makeStyles} from '@rneui/themed';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {radius} from '../../theme';
 import {ListCard} from '../ui/Card';
+import {Skeleton} from '../ui/Skeleton';
 import {Column, Row} from '../ui/Stack';
 
 const TITLE_WIDTHS = ['70%', '55%', '80%', '60%'] as const;
@@ -16,25 +16,10 @@ export function SkeletonRows(): ReactNode {
       <ListCard>
         {TITLE_WIDTHS.map(width => (
           <Row key={width} aria-hidden style={styles.row}>
-            <Skeleton
-              animation="none"
-              width={40}
-              height={40}
-              style={styles.block}
-            />
+            <Skeleton width={40} height={40} />
             <Column gap="sm" isExpanded>
-              <Skeleton
-                animation="none"
-                width={width}
-                height={14}
-                style={styles.block}
-              />
-              <Skeleton
-                animation="none"
-                width="40%"
-                height={12}
-                style={styles.block}
-              />
+              <Skeleton width={width} height={14} />
+              <Skeleton width="40%" height={12} />
             </Column>
           </Row>
         ))}
@@ -45,5 +30,4 @@ export function SkeletonRows(): ReactNode {
 
 const useStyles = makeStyles(({colors, spacing}) => ({
   row: {paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
-  block: {borderRadius: radius.button, backgroundColor: colors.divider},
 }));

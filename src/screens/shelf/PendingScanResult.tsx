@@ -1,14 +1,13 @@
-import {makeStyles, Skeleton} from '@rneui/themed';
 import {
   type PropsWithChildren,
   type ReactNode,
   useEffect,
   useState,
 } from 'react';
+import {Skeleton} from '../../components/ui/Skeleton';
 import {Column} from '../../components/ui/Stack';
 import {useSyncState} from '../../hooks/useSyncState';
 import {SCAN_RESULT_TIMEOUT_MS} from '../../services/sync/SyncQueue';
-import {radius} from '../../theme';
 import type {Scan} from '../../types/operations';
 
 /** Shows a skeleton of a result while the server is about to answer for `scan`, else `children`. */
@@ -16,7 +15,6 @@ export function PendingScanResult({
   scan,
   children,
 }: PropsWithChildren<{scan: Scan}>): ReactNode {
-  const styles = useStyles();
   const {syncQueue} = useSyncState();
   const [hasTimedOut, setHasTimedOut] = useState(false);
 
@@ -33,12 +31,8 @@ export function PendingScanResult({
   }
   return (
     <Column aria-hidden>
-      <Skeleton animation="none" height={58} style={styles.block} />
-      <Skeleton animation="none" height={86} style={styles.block} />
+      <Skeleton height={58} />
+      <Skeleton height={86} />
     </Column>
   );
 }
-
-const useStyles = makeStyles(({colors}) => ({
-  block: {borderRadius: radius.card, backgroundColor: colors.field},
-}));

@@ -1,4 +1,4 @@
-import {type ReactNode, useState} from 'react';
+import {memo, type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Scanner} from '../../../components/scanner/Scanner';
 import {ScanResult} from '../../../components/scanner/ScanResult';
@@ -19,7 +19,7 @@ import type {Item} from '../../../types/api';
 import {BlockedPatron} from './BlockedPatron';
 import {PatronRow} from './PatronRow';
 
-function LoanRow({item}: {item: Item}): ReactNode {
+const LoanRow = memo(function LoanRowContent({item}: {item: Item}): ReactNode {
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
   const dueText = item.dueAt
@@ -36,7 +36,7 @@ function LoanRow({item}: {item: Item}): ReactNode {
       />
     </ScanResult>
   );
-}
+});
 
 export function CheckOutScreen({
   navigation,
