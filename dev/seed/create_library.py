@@ -69,8 +69,8 @@ def _import_items_and_patrons(session: Session, library: LibraryDescription) -> 
         "patrons": import_patrons(session, library.id, _build_rows(library.patrons)),
     }
     for kind, summary in summaries.items():
-        if summary.skipped_rows:
-            raise ValueError(f"library {library.id!r} has invalid {kind}: {summary.skipped_rows}")
+        if problems := summary.skipped_rows or summary.warnings:
+            raise ValueError(f"library {library.id!r} has invalid {kind}: {problems}")
 
 
 def _build_rows(descriptions: Iterable[Description]) -> Iterator[SourceRow]:

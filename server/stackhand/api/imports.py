@@ -6,6 +6,7 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Path, Query, Request
 from fastapi.concurrency import run_in_threadpool
 from starlette.datastructures import UploadFile
+from starlette.requests import ClientDisconnect
 
 from stackhand.api.dependencies import require_permission
 from stackhand.errors import InvalidRequestError
@@ -30,13 +31,16 @@ async def receive_upload(request: Request, context: ImportContext) -> AsyncItera
     """Yield the form's file. An `UploadFile` parameter would be read before authentication."""
     # A slow upload must not hold a database connection.
     await run_in_threadpool(context.session.commit)
-    async with request.form(max_files=1) as form:
-        upload = form.get("file")
-        if not isinstance(upload, UploadFile) or len(form) > 1:
-            raise InvalidRequestError(
-                "the form must have only a file named 'file'; options are query parameters"
-            )
-        yield upload.file
+    try:
+        async with request.form(max_files=1) as form:
+            upload = form.get("file")
+            if not isinstance(upload, UploadFile) or len(form) > 1:
+                raise InvalidRequestError(
+                    "the form must have only a file named 'file'; options are query parameters"
+                )
+            yield upload.file
+    except ClientDisconnect as error:
+        raise InvalidRequestError("the client disconnected during the upload") from error
 
 
 @router.post(

@@ -14,7 +14,7 @@ commands = typer.Typer()
 
 InputFile = Annotated[Path, typer.Argument(exists=True, dir_okay=False)]
 Encoding = Annotated[
-    str | None, typer.Option(help="Overrides the detected encoding: utf-8, cp1250, marc-8, ...")
+    str | None, typer.Option(help="The encoding of the file: cp1252, cp1250, marc-8, ...")
 ]
 
 
@@ -79,6 +79,8 @@ def _import_with_progress(institution_id: str, path: Path, options: ImportOption
 def _print_summary(summary: ImportSummary) -> None:
     for row in summary.skipped_rows:
         typer.echo(f"Skipped row {row.row_number}: {row.reason}")
+    for warning in summary.warnings:
+        typer.echo(f"Ignored part of row {warning.row_number}: {warning.reason}")
     if summary.ignored_columns:
         typer.echo(f"Ignored columns: {', '.join(map(repr, summary.ignored_columns))}")
     typer.echo(

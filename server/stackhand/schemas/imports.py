@@ -11,7 +11,7 @@ from stackhand.schemas.base import Identifier, Name, Schema
 
 MAX_IMPORT_FILE_BYTES = 1024**3
 MAX_IMPORT_ROW_COUNT = 2_000_000
-MAX_LISTED_SKIP_COUNT = 100_000
+MAX_SUMMARY_LIST_LENGTH = 100_000
 
 MARC_8_ENCODING = "marc-8"
 
@@ -63,6 +63,13 @@ class SkippedRow(Schema):
     reason: str
 
 
+class RowWarning(Schema):
+    """An optional cell that is invalid or missing, and was therefore not applied."""
+
+    row_number: int
+    reason: str
+
+
 class ImportSummary(Schema):
     model_config = ConfigDict(json_schema_serialization_defaults_required=True)
 
@@ -72,6 +79,9 @@ class ImportSummary(Schema):
     skipped_count: int = 0
     skipped_rows: list[SkippedRow] = Field(default_factory=list)
     """The first 100,000 skipped rows."""
+    warning_count: int = 0
+    warnings: list[RowWarning] = Field(default_factory=list)
+    """The first 100,000 warnings."""
     ignored_columns: list[str] = Field(default_factory=list)
     """Header cells that name no importable column."""
 
@@ -85,9 +95,14 @@ class ImportSummary(Schema):
 
     def add_skipped_row(self, row_number: int, reason: str) -> None:
         self.skipped_count += 1
-        if self.skipped_count <= MAX_LISTED_SKIP_COUNT:
+        if self.skipped_count <= MAX_SUMMARY_LIST_LENGTH:
             skipped_row = SkippedRow(row_number=row_number, reason=reason)
             insort(self.skipped_rows, skipped_row, key=lambda row: row.row_number)
+
+    def add_warning(self, row_number: int, reason: str) -> None:
+        self.warning_count += 1
+        if self.warning_count <= MAX_SUMMARY_LIST_LENGTH:
+            self.warnings.append(RowWarning(row_number=row_number, reason=reason))
 
 
 class ImportState(StrEnum):

@@ -1,4 +1,5 @@
 import pytest
+from fastapi.testclient import TestClient
 
 from stackhand.services.imports import run_pending_imports
 from tests.library_systems.builtin.importers.readers.marc_files import build_record
@@ -35,6 +36,8 @@ def test_succeeded_job_has_summary(staff_client):
         "unchangedCount": 0,
         "skippedCount": 1,
         "skippedRows": [{"rowNumber": 3, "reason": "column 'title' is empty"}],
+        "warningCount": 0,
+        "warnings": [],
         "ignoredColumns": [],
     }
 
@@ -72,5 +75,17 @@ def test_marc_options_are_query_parameters(staff_client):
 )
 def test_invalid_form_is_refused(staff_client, request_body):
     response = staff_client.post("/imports?kind=items", **request_body)
+
+    assert get_error(response) == (422, "invalid_request")
+
+
+def test_interrupted_upload_is_a_client_error(app, staff_client):
+    async def receive_disconnect():
+        return {"type": "http.disconnect"}
+
+    async def call_app_disconnected(scope, _receive, send):
+        await app(scope, receive_disconnect, send)
+
+    response = post_import(TestClient(call_app_disconnected, headers=staff_client.headers))
 
     assert get_error(response) == (422, "invalid_request")

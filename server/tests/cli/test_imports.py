@@ -15,6 +15,17 @@ def test_summary_lists_skips_ignored_columns_and_counts(run_command, institution
     ]
 
 
+def test_summary_lists_warnings(run_command, institution):
+    Path("patrons.csv").write_text("barcode,name,email\n007,Ada,none\n")
+
+    result = run_command(f"import-patrons {institution.id} patrons.csv")
+
+    assert result.stdout.splitlines() == [
+        "Ignored part of row 2: column 'email' is not one email address",
+        "1 created, 0 updated, 0 unchanged, 0 skipped",
+    ]
+
+
 def test_marc_options_select_the_item_field(run_command, institution, staff_client):
     Path("items.mrc").write_bytes(build_record("245$aEmma", "949$i007$aMain").as_marc())
 

@@ -12,7 +12,7 @@ BATCH_ROW_COUNT = 2000
 
 
 def read_batches(rows: Iterable[SourceRow], summary: ImportSummary) -> Iterator[list[SourceRow]]:
-    """Yield cleaned rows with distinct barcodes, and add every other row to `summary`."""
+    """Yield cleaned rows with distinct barcodes, and add skips and warnings to `summary`."""
     valid_rows = _filter_valid_rows(rows, summary)
     while batch := list(islice(valid_rows, BATCH_ROW_COUNT)):
         yield batch
@@ -32,4 +32,6 @@ def _filter_valid_rows(rows: Iterable[SourceRow], summary: ImportSummary) -> Ite
             summary.add_skipped_row(row.row_number, f"row {first_row_number} has the same barcode")
         else:
             row_numbers_by_barcode[row.barcode] = row.row_number
+            for reason in row.warnings:
+                summary.add_warning(row.row_number, reason)
             yield row

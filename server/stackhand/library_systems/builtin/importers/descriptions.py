@@ -4,7 +4,6 @@ import re
 from collections.abc import Mapping
 
 from stackhand.library_systems.builtin.derived_columns import RecordDescription
-from stackhand.library_systems.builtin.importers.cell_values import is_formatted_number
 from stackhand.library_systems.builtin.importers.errors import InvalidRowError
 from stackhand.library_systems.builtin.importers.terms import find_format
 from stackhand.schemas.items import ItemFormat
@@ -43,8 +42,6 @@ def _parse_format(text: str) -> ItemFormat:
 
 def _parse_isbn(text: str) -> str | None:
     """Return the first ISBN of a cell such as `0-8014-0480-0 (pbk.)^9780801404801`."""
-    if is_formatted_number(text):
-        raise InvalidRowError(f"a spreadsheet turned the ISBN into the number {text}")
     match = _ISBN.search(text.replace("-", "").upper())
     # A spreadsheet drops the leading zeros of a 10-digit ISBN.
     return match[0].zfill(10) if match else None

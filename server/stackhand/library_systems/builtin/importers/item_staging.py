@@ -26,6 +26,8 @@ _ITEM_COLUMN_NAMES = [
     "status",
     *CallNumberColumns._fields,
     *Placement._fields,
+    "imported_status",
+    *(f"imported_{field}" for field in Placement._fields),
 ]
 _ITEM_COLUMNS = ", ".join(_ITEM_COLUMN_NAMES)
 
@@ -70,6 +72,8 @@ class ItemChange(NamedTuple):
     row_number: int
     barcode: str
     values: ItemValues
+    imported_values: ItemValues
+    """The file's values. `values` differs from them where it keeps a change by staff."""
     stored: StoredItem | None
     """None for a new item."""
 
@@ -114,8 +118,10 @@ class ItemStaging:
                 values.status,
                 *values.call_number_columns,
                 *values.placement,
+                imported_values.status,
+                *imported_values.placement,
             )
-            for row_number, barcode, values, stored in changes
+            for row_number, barcode, values, imported_values, stored in changes
         )
 
     def apply_changes(self) -> list[int]:

@@ -72,13 +72,7 @@ def _get_label(columns: CallNumberColumns) -> tuple[str, str | None, str | None]
 
 
 def _merge_status(cells: Mapping[str, str], stored: ItemStatus) -> ItemStatus:
-    text = cells.get("status")
-    if not text:
-        return stored
-    status = find_status(text)
-    if status is None:
-        raise InvalidRowError(f"column 'status' is {text!r}; expected {', '.join(ItemStatus)}")
-    return status
+    return find_status(cells.get("status", "")) or stored
 
 
 def _merge_placement(

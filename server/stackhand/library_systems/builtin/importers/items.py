@@ -7,7 +7,7 @@ from sqlmodel import Session
 from stackhand.library_systems.builtin.importers.batches import read_batches
 from stackhand.library_systems.builtin.importers.errors import InvalidRowError
 from stackhand.library_systems.builtin.importers.item_staging import ItemChange, ItemStaging
-from stackhand.library_systems.builtin.importers.item_values import merge_item_values
+from stackhand.library_systems.builtin.importers.item_values import ItemValues, merge_item_values
 from stackhand.library_systems.builtin.importers.locations import LocationRegistry
 from stackhand.library_systems.builtin.importers.readers.source import SourceRow
 from stackhand.library_systems.builtin.importers.stored_items import StoredItem, load_stored_items
@@ -52,11 +52,24 @@ def _compute_change(
     locations: LocationRegistry,
     default_branch: str | None,
 ) -> ItemChange | None:
-    values = merge_item_values(
-        row.values, stored.values if stored else None, locations, default_branch
-    )
-    if stored and stored.is_circulating:
-        values = values._replace(status=stored.values.status)
-    if stored and values == stored.values:
+    previous = stored.imported_values if stored else None
+    imported = merge_item_values(row.values, previous, locations, default_branch)
+    if imported == previous:
         return None
-    return ItemChange(row.row_number, row.barcode, values, stored)
+    values = _keep_staff_changes(imported, stored) if stored else imported
+    return ItemChange(row.row_number, row.barcode, values, imported, stored)
+
+
+def _keep_staff_changes(imported: ItemValues, stored: StoredItem) -> ItemValues:
+    """Return `imported` with the current status and locations where it repeats the last import."""
+    current, previous = stored.values, stored.imported_values
+    status, placement = imported.status, imported.placement
+    if stored.is_circulating or status == previous.status:
+        status = current.status
+    # A location belongs to one branch, so an item that changes its branch keeps none.
+    if placement.branch_id == current.placement.branch_id:
+        if placement.permanent_location == previous.placement.permanent_location:
+            placement = placement._replace(permanent_location=current.placement.permanent_location)
+        if placement.temporary_location == previous.placement.temporary_location:
+            placement = placement._replace(temporary_location=current.placement.temporary_location)
+    return imported._replace(status=status, placement=placement)

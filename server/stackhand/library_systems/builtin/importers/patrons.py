@@ -3,7 +3,6 @@
 from collections.abc import Iterable
 from typing import NamedTuple
 
-from email_validator import EmailNotValidError, validate_email
 from sqlalchemy import text
 from sqlmodel import Session, col, select
 
@@ -73,11 +72,6 @@ def _merge_values(row: SourceRow, stored: _PatronValues | None) -> _PatronValues
     name = row.values["name"]
     if not name:
         raise InvalidRowError("column 'name' is empty")
-    if email := row.values.get("email"):
-        try:
-            validate_email(email, check_deliverability=False)
-        except EmailNotValidError as error:
-            raise InvalidRowError("column 'email' is not one email address") from error
     stored = stored or _PatronValues(name)
     return _PatronValues(
         name=name,

@@ -3,7 +3,7 @@
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import text
+from sqlalchemy import RowMapping, text
 from sqlmodel import Session
 
 from stackhand.library_systems.builtin.derived_columns import CallNumberColumns, RecordDescription
@@ -23,6 +23,8 @@ _SELECT_ITEMS = text("""
 
 class StoredItem(NamedTuple):
     values: ItemValues
+    imported_values: ItemValues
+    """`values` without the changes that staff made after the last import."""
     catalog_record_id: UUID
     is_circulating: bool
     """True if an open loan or a trapped hold determines the status."""
@@ -34,17 +36,23 @@ def load_stored_items(
     session: Session, institution_id: str, barcodes: list[str]
 ) -> dict[str, StoredItem]:
     parameters = {"institution_id": institution_id, "barcodes": barcodes}
-    return {
-        row["barcode"]: StoredItem(
-            ItemValues(
-                RecordDescription(*(row[field] for field in RecordDescription._fields)),
-                CallNumberColumns(*(row[field] for field in CallNumberColumns._fields)),
-                Placement(*(row[field] for field in Placement._fields)),
-                row["status"],
-            ),
-            row["catalog_record_id"],
-            row["is_circulating"],
-            row["row_version"],
-        )
-        for row in session.connection().execute(_SELECT_ITEMS, parameters).mappings()
-    }
+    rows = session.connection().execute(_SELECT_ITEMS, parameters).mappings()
+    return {row["barcode"]: _build_stored_item(row) for row in rows}
+
+
+def _build_stored_item(row: RowMapping) -> StoredItem:
+    description = RecordDescription(*(row[field] for field in RecordDescription._fields))
+    call_number_columns = CallNumberColumns(*(row[field] for field in CallNumberColumns._fields))
+
+    def build_values(prefix: str) -> ItemValues:
+        placement = Placement(*(row[prefix + field] for field in Placement._fields))
+        return ItemValues(description, call_number_columns, placement, row[prefix + "status"])
+
+    values = build_values(prefix="")
+    return StoredItem(
+        values=values,
+        imported_values=build_values(prefix="imported_") if row["imported_status"] else values,
+        catalog_record_id=row["catalog_record_id"],
+        is_circulating=row["is_circulating"],
+        row_version=row["row_version"],
+    )

@@ -8,8 +8,16 @@ _STATUSES = index_labels(
     {
         ItemStatus.AVAILABLE: ("on shelf", "checked in", "reshelving", "recently returned"),
         ItemStatus.CHECKED_OUT: ("on loan", "overdue"),
-        ItemStatus.MISSING: ("withdrawn", "discard", "claimed returned", "claimed never had"),
-        ItemStatus.LOST: ("long overdue", "lost and paid"),
+        ItemStatus.MISSING: ("claimed returned", "claimed never had"),
+        # A withdrawn item is lost, because a shelf scan would make a missing item available.
+        ItemStatus.LOST: (
+            "long overdue",
+            "lost and paid",
+            "withdrawn",
+            "discard",
+            "discarded",
+            "discard/weed",
+        ),
         ItemStatus.IN_TRANSIT: ("transit",),
         ItemStatus.ON_HOLD_SHELF: ("on hold", "on holds shelf", "holds"),
         ItemStatus.IN_PROCESS: ("processing", "on order", "cataloging", "bindery"),

@@ -20,6 +20,8 @@ def build_rows(row_count):
         (HEADER, "no rows below its header"),
         (HEADER + "1,,Main,Stacks\n", "no row is usable; row 2: column 'title' is empty"),
         (b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1", "save it as XLSX or CSV"),
+        ("<html><table><tr><td>barcode</td></tr></table></html>", "an HTML or XML report"),
+        ('<?xml version="1.0"?>\n<Workbook></Workbook>', "an HTML or XML report"),
     ],
 )
 def test_unusable_file_names_cause(run_import, content, expected_message):
@@ -27,7 +29,17 @@ def test_unusable_file_names_cause(run_import, content, expected_message):
         run_import(content)
 
 
-@pytest.mark.parametrize("barcode", ["3.9E+13", "3,9001E+13", "39001000000001.0", "39,001,000,001"])
+@pytest.mark.parametrize(
+    "barcode",
+    [
+        "3.9E+13",
+        "3,9001E+13",
+        "39001000000001.0",
+        "39,001,000,001",
+        "39.001.001",
+        "39\xa0001\xa0001",
+    ],
+)
 def test_barcode_formatted_as_number_names_row(run_import, barcode):
     with pytest.raises(ImportFileError, match="row 3: a spreadsheet turned the barcode"):
         run_import(HEADER + build_rows(1) + f'"{barcode}",Emma,Main,Stacks\n')

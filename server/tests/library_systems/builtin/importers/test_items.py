@@ -28,6 +28,8 @@ def build_csv(**values):
         ("status", "", "status", "available"),
         ("status", "Checked out", "status", "checkedOut"),
         ("status", "ON_LOAN", "status", "checkedOut"),
+        ("status", "Withdrawn", "status", "lost"),
+        ("status", "DISCARD", "status", "lost"),
         ("format", "", "format", "book"),
         ("format", "Video_DVD", "format", "video"),
         ("format", "Laptop", "format", "other"),
@@ -92,8 +94,6 @@ def test_default_branch_applies_without_branch_column(run_import, system, other_
         ("2,,Main,Stacks,,", "'title' is empty"),
         ("2,Em\0ma,Main,Stacks,,", "control character"),
         ("2,Emma,,Stacks,,", "--default-branch"),
-        ("2,Emma,Main,Stacks,eaten,", "'status' is 'eaten'"),
-        ("2,Emma,Main,Stacks,,9.78E+12", "turned the ISBN into the number 9.78E+12"),
     ],
 )
 def test_invalid_row_is_skipped_with_reason(run_import, row, expected_reason):
@@ -102,6 +102,23 @@ def test_invalid_row_is_skipped_with_reason(run_import, row, expected_reason):
     [skipped_row] = summary.skipped_rows
     assert (summary.created_count, summary.skipped_count, skipped_row.row_number) == (1, 1, 3)
     assert expected_reason in skipped_row.reason
+
+
+@pytest.mark.parametrize(
+    ("column", "text", "expected_reason"),
+    [
+        ("status", "eaten", "'status' is 'eaten'"),
+        ("isbn", "9.78014E+12", "turned the ISBN into the number 9.78014E+12"),
+        ("volume", "9" * 201, "'volume' is longer than 200 characters"),
+        ("author", "Aus\0ten", "'author' contains a control character"),
+    ],
+)
+def test_invalid_optional_cell_gives_warning(run_import, column, text, expected_reason):
+    summary = run_import(build_csv(**{column: text}))
+
+    [warning] = summary.warnings
+    assert (summary.created_count, summary.warning_count, warning.row_number) == (1, 1, 2)
+    assert expected_reason in warning.reason
 
 
 def test_second_import_of_same_file_changes_nothing(run_import):
@@ -120,6 +137,55 @@ def test_newer_file_updates_by_barcode(run_import, system):
 
     assert summary.updated_count == 1
     assert system.get_item("1").permanent_location == "Annex"
+
+
+@pytest.mark.parametrize("status", ["checkedOut", "lost", "missing"])
+def test_same_file_does_not_undo_check_in(run_import, session, system, branch, status):
+    run_import(build_csv(status=status))
+    system.check_in_item("1", str(branch.id))
+    session.commit()
+
+    summary = run_import(build_csv(status=status))
+
+    assert (summary.unchanged_count, system.get_item("1").status) == (1, "available")
+
+
+@pytest.mark.parametrize(
+    ("changed_cells", "expected"),
+    [
+        ({}, ("inTransit", "Reserves", "Display")),
+        ({"title": "Persuasion"}, ("inTransit", "Reserves", "Display")),
+        ({"status": "lost"}, ("lost", "Reserves", "Display")),
+        ({"location": "Annex"}, ("inTransit", "Annex", "Display")),
+        ({"temporary_location": "Annex"}, ("inTransit", "Reserves", "Annex")),
+        ({"branch": "East"}, ("inTransit", "Stacks", None)),
+    ],
+)
+def test_only_changed_cells_replace_staff_changes(
+    run_import, staff_client, branch, other_branch, changed_cells, expected
+):
+    cells = {"branch": branch.name, "status": "checkedOut", "temporary_location": ""}
+    run_import(build_csv(**cells))
+    staff_client.post("/checkin", json={"itemBarcode": "1", "branchId": str(other_branch.id)})
+    staff_client.patch("/items/1/location", json={"permanentLocation": "Reserves"})
+    staff_client.patch("/items/1/location", json={"temporaryLocation": "Display"})
+
+    run_import(build_csv(**cells | changed_cells))
+
+    item = staff_client.get("/items/1").json()
+    assert (item["status"], item["permanentLocation"], item["temporaryLocation"]) == expected
+
+
+def test_status_overridden_by_loan_is_not_applied_later(run_import, session, system, item, patron):
+    content = build_csv(barcode=item.barcode, status="lost")
+    create_loan(session, item, patron)
+    run_import(content)
+    system.check_in_item(item.barcode, str(item.branch_id))
+    session.commit()
+
+    run_import(content)
+
+    assert system.get_item(item.barcode).status == "available"
 
 
 def test_replaced_title_leaves_search(run_import, system):

@@ -36,11 +36,31 @@ def test_absent_block_reason_column_keeps_block(run_import, system):
     assert (patron.name, patron.blocked) == ("Ada Reyes", True)
 
 
+def test_short_row_keeps_values_of_missing_cells(run_import, system):
+    run_import(PATRONS, kind="patrons")
+
+    run_import("barcode,name,email,block_reason\n007,Ada Okafor", kind="patrons")
+
+    patron = system.get_patron("007")
+    assert (patron.email, patron.blocked) == ("ada@example.org", True)
+
+
+def test_row_with_invalid_email_applies_its_other_cells(run_import, system):
+    run_import(PATRONS, kind="patrons")
+
+    run_import(
+        "barcode,name,email,block_reason\n007,Ada,a@example.org; b@example.org,Card stolen\n",
+        kind="patrons",
+    )
+
+    patron = system.get_patron("007")
+    assert (patron.email, patron.block_reason) == ("ada@example.org", "Card stolen")
+
+
 @pytest.mark.parametrize(
     ("row", "expected_reason"),
     [
         ("008,,,", "column 'name' is empty"),
-        ("008,Luis Ferrer,luis at example.org,", "column 'email' is not one email address"),
         ("007,Luis Ferrer,,", "row 2 has the same barcode"),
     ],
 )

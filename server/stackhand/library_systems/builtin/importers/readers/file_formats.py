@@ -20,10 +20,12 @@ from stackhand.library_systems.builtin.importers.readers.table import read_table
 from stackhand.library_systems.builtin.importers.readers.xlsx import read_xlsx_cells
 from stackhand.schemas.imports import MARC_8_ENCODING, ImportKind, ImportOptions
 
-_SIGNATURE_BYTES = 64
+_SIGNATURE_BYTES = 4096
 _XLSX_SIGNATURE = b"PK\x03\x04"
 _XLS_SIGNATURE = b"\xd0\xcf\x11\xe0"
 _XML_SIGNATURE = re.compile(rb"(\xef\xbb\xbf)?\s*<")
+# Report tools save HTML or Excel 2003 XML under the name `.xls`.
+_MARKUP_REPORT_TAG = re.compile(rb"<(!doctype html|html|table|workbook)\b", re.IGNORECASE)
 # A leader has the record length at offset 0 and the base address at offset 12.
 _MARC_21_SIGNATURE = re.compile(rb"\d{5}[a-z ]{2}.{5}\d{5}")
 
@@ -39,6 +41,11 @@ def read_source(file: BinaryIO, options: ImportOptions) -> Source:
     if signature.startswith(_XLSX_SIGNATURE):
         return read_table(read_xlsx_cells(file, column_set), column_set)
     if _XML_SIGNATURE.match(signature):
+        if _MARKUP_REPORT_TAG.search(signature):
+            raise ImportFileError(
+                "the file is an HTML or XML report; open it in a spreadsheet and "
+                "save it as XLSX or CSV"
+            )
         return _read_marc(file, options, is_xml=True)
     if _MARC_21_SIGNATURE.match(signature):
         return _read_marc(file, options, is_xml=False)

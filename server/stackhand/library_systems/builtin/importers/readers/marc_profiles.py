@@ -29,6 +29,7 @@ _SIERRA_STATUS_BY_CODE = {
     "l": ItemStatus.LOST,
     "n": ItemStatus.LOST,
     "$": ItemStatus.LOST,
+    "w": ItemStatus.LOST,
     "t": ItemStatus.IN_TRANSIT,
     "!": ItemStatus.ON_HOLD_SHELF,
     "p": ItemStatus.IN_PROCESS,
@@ -39,7 +40,9 @@ def _get_koha_status(field: Field) -> ItemStatus:
     lost_code = field.get("1") or "0"
     withdrawn_code = field.get("0") or "0"
     due_date = field.get("q")
-    if lost_code == _KOHA_MISSING_CODE or withdrawn_code != "0":
+    if withdrawn_code != "0":
+        return ItemStatus.LOST
+    if lost_code == _KOHA_MISSING_CODE:
         return ItemStatus.MISSING
     if lost_code != "0":
         return ItemStatus.LOST

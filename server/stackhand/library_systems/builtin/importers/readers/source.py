@@ -9,6 +9,8 @@ class SourceRow:
     """Text by column name. A column that the file lacks is absent, not empty."""
     error: str | None = None
     """The reason that the reader could not produce `values`."""
+    warnings: tuple[str, ...] = ()
+    """The reasons that `values` lacks optional columns which the file has."""
 
     @property
     def barcode(self) -> str:

@@ -1,7 +1,7 @@
 """Converts the cells of a text file or worksheet to rows with named columns."""
 
 from collections.abc import Iterator
-from itertools import islice, zip_longest
+from itertools import islice
 
 from stackhand.library_systems.builtin.importers.columns import ColumnSet
 from stackhand.library_systems.builtin.importers.errors import ImportFileError
@@ -26,7 +26,7 @@ def read_table(cell_rows: Iterator[list[str]], column_set: ColumnSet) -> Source:
             columns = [column_set.find_column(cell) for cell in cells]
             _validate_header(row_number, columns, column_set)
             return Source(
-                rows=_read_body(numbered_rows, cells, columns),
+                rows=_read_body(numbered_rows, cells, columns, column_set),
                 ignored_columns=[
                     cell for cell in cells if cell.strip() and not column_set.find_column(cell)
                 ],
@@ -44,18 +44,32 @@ def _validate_header(row_number: int, columns: list[str | None], column_set: Col
 
 
 def _read_body(
-    numbered_rows: Iterator[tuple[int, list[str]]], header: list[str], columns: list[str | None]
+    numbered_rows: Iterator[tuple[int, list[str]]],
+    header: list[str],
+    columns: list[str | None],
+    column_set: ColumnSet,
 ) -> Iterator[SourceRow]:
     for row_number, cells in numbered_rows:
         # Paged reports repeat their header.
-        if _is_blank(cells) or cells == header:
-            continue
-        if _is_blank(cells[len(columns) :]):
-            pairs = zip_longest(columns, cells, fillvalue="")
-            yield SourceRow(row_number, {column: cell for column, cell in pairs if column})
-        else:
-            error = f"the row has {len(cells)} cells, but the header has {len(columns)}"
-            yield SourceRow(row_number, error=error)
+        if not _is_blank(cells) and cells != header:
+            yield _build_row(row_number, cells, columns, column_set)
+
+
+def _build_row(
+    row_number: int, cells: list[str], columns: list[str | None], column_set: ColumnSet
+) -> SourceRow:
+    if not _is_blank(cells[len(columns) :]):
+        error = f"the row has {len(cells)} cells, but the header has {len(columns)}"
+        return SourceRow(row_number, error=error)
+
+    values = {column: cell for column, cell in zip(columns, cells, strict=False) if column}
+    missing_columns = [column for column in columns[len(cells) :] if column]
+    if not missing_columns:
+        return SourceRow(row_number, values)
+    reason = f"the row ends before column {missing_columns[0]!r}"
+    if any(column in column_set.required_columns for column in missing_columns):
+        return SourceRow(row_number, error=reason)
+    return SourceRow(row_number, values, warnings=(reason,))
 
 
 def _is_blank(cells: list[str]) -> bool:

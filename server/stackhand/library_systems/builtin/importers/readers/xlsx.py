@@ -1,5 +1,6 @@
 """Reads Excel workbooks."""
 
+import re
 from collections.abc import Iterator
 from datetime import datetime
 from itertools import islice
@@ -16,13 +17,19 @@ from stackhand.library_systems.builtin.importers.readers.table import (
 )
 from stackhand.schemas.imports import MAX_IMPORT_FILE_BYTES
 
+# Formats such as `00000000` and `000.000` display zeros that the number lacks.
+_ZERO_PADDED_FORMAT = re.compile(r"(?P<integer>00+)(\.(?P<fraction>0*)#*)?")
+
 
 def read_xlsx_cells(file: BinaryIO, column_set: ColumnSet) -> Iterator[list[str]]:
     """Yield the rows of the workbook's one sheet that has a barcode column."""
     try:
         _validate_uncompressed_size(file)
         workbook = load_workbook(file, read_only=True, data_only=True)
-        yield from _read_sheet(workbook, _find_sheet_name(workbook, column_set))
+        sheet_name, header = _find_header(workbook, column_set)
+        for cells in _read_sheet(workbook, sheet_name):
+            # A workbook omits the empty cells at the end of a row.
+            yield cells + [""] * (len(header) - len(cells))
     except ImportFileError:
         raise
     except Exception as error:
@@ -40,19 +47,21 @@ def _validate_uncompressed_size(file: BinaryIO) -> None:
         )
 
 
-def _find_sheet_name(workbook: Workbook, column_set: ColumnSet) -> str:
-    def has_header(sheet_name: str) -> bool:
-        first_rows = islice(_read_sheet(workbook, sheet_name), HEADER_SEARCH_ROW_COUNT)
-        return any(column_set.is_header(cells) for cells in first_rows)
-
-    sheet_names = [sheet.title for sheet in workbook.worksheets if has_header(sheet.title)]
-    if not sheet_names:
+def _find_header(workbook: Workbook, column_set: ColumnSet) -> tuple[str, list[str]]:
+    """Return the name of the one sheet that has a header, and the cells of that header."""
+    headers_by_sheet = {}
+    for sheet in workbook.worksheets:
+        first_rows = islice(_read_sheet(workbook, sheet.title), HEADER_SEARCH_ROW_COUNT)
+        if header := next(filter(column_set.is_header, first_rows), None):
+            headers_by_sheet[sheet.title] = header
+    if not headers_by_sheet:
         raise HeaderNotFoundError
-    if len(sheet_names) > 1:
+    if len(headers_by_sheet) > 1:
         raise ImportFileError(
-            f"the sheets {sheet_names} all have a barcode column; save each as its own file"
+            f"the sheets {list(headers_by_sheet)} all have a barcode column; "
+            "save each as its own file"
         )
-    return sheet_names[0]
+    return headers_by_sheet.popitem()
 
 
 def _read_sheet(workbook: Workbook, sheet_name: str) -> Iterator[list[str]]:
@@ -69,8 +78,17 @@ def _format_value(value: object, number_format: str) -> str:
     if isinstance(value, datetime):
         return value.date().isoformat()
     if isinstance(value, int | float):
-        # Excel keeps 15 digits. A longer number becomes `3.9E+15`, which is refused as a barcode.
-        digits = f"{value:.15G}"
-        # A format such as `00000000` displays the leading zeros that the number lacks.
-        return digits.zfill(len(number_format)) if set(number_format) == {"0"} else digits
+        return _format_number(value, number_format)
     return str(value)
+
+
+def _format_number(value: float, number_format: str) -> str:
+    # Excel keeps 15 digits. A longer number becomes `3.9E+15`, which is refused as a barcode.
+    digits = f"{value:.15G}"
+    zeros = _ZERO_PADDED_FORMAT.fullmatch(number_format)
+    if zeros is None or "E" in digits:
+        return digits
+    integer, _, fraction = digits.partition(".")
+    integer = integer.zfill(len(zeros["integer"]))
+    fraction = fraction.ljust(len(zeros["fraction"] or ""), "0")
+    return f"{integer}.{fraction}" if fraction else integer

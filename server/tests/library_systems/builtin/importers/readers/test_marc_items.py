@@ -42,7 +42,8 @@ def test_profile_maps_item_field(run_import, system, branch, options, item_field
     [
         ("$10$00", "available"),
         ("$14", "missing"),
-        ("$01", "missing"),
+        ("$01", "lost"),
+        ("$01$14", "lost"),
         ("$q2026-05-01", "checkedOut"),
     ],
 )

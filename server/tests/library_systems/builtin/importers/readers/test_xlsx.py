@@ -9,13 +9,13 @@ HEADER = ["Barcode", "Title", "Branch", "Location"]
 ROW = ["1", "Emma", "Main", "Stacks"]
 
 
-def build_workbook(*sheets, barcode_format="General"):
+def build_workbook(*sheets, first_cell_format="General"):
     workbook = Workbook()
     for rows in sheets:
         sheet = workbook.create_sheet()
         for row in rows:
             sheet.append(row)
-        sheet["A2"].number_format = barcode_format
+        sheet["A2"].number_format = first_cell_format
     file = BytesIO()
     workbook.save(file)
     return file.getvalue()
@@ -30,9 +30,35 @@ def build_workbook(*sheets, barcode_format="General"):
     ],
 )
 def test_barcode_keeps_all_digits(run_import, system, value, barcode_format, expected):
-    run_import(build_workbook([HEADER, [value, *ROW[1:]]], barcode_format=barcode_format))
+    run_import(build_workbook([HEADER, [value, *ROW[1:]]], first_cell_format=barcode_format))
 
     assert system.get_item(expected).title == "Emma"
+
+
+@pytest.mark.parametrize(
+    ("value", "number_format", "expected"),
+    [
+        (5.133, "000.000", "005.133"),
+        (20, "000.000", "020.000"),
+        (5.1334, "000.000", "005.1334"),
+        (5.1, "000.###", "005.1"),
+    ],
+)
+def test_dewey_number_keeps_zeros_of_its_format(run_import, system, value, number_format, expected):
+    rows = [["Call number", *HEADER], [value, *ROW]]
+
+    run_import(build_workbook(rows, first_cell_format=number_format))
+
+    assert system.get_item("1").call_number == expected
+
+
+def test_empty_last_cell_clears_stored_value(run_import, system):
+    header = [*HEADER, "Temporary location"]
+    run_import(build_workbook([header, [*ROW, "Display"]]))
+
+    run_import(build_workbook([header, ROW]))
+
+    assert system.get_item("1").temporary_location is None
 
 
 def test_header_is_found_below_title_on_later_sheet(run_import):
@@ -47,9 +73,12 @@ def test_skipped_row_has_spreadsheet_row_number(run_import):
     assert summary.skipped_rows[0].row_number == 5
 
 
-def test_number_beyond_excel_precision_is_refused(run_import):
+@pytest.mark.parametrize("barcode_format", ["General", "0" * 16])
+def test_number_beyond_excel_precision_is_refused(run_import, barcode_format):
+    rows = [HEADER, [3900100000000010, *ROW[1:]]]
+
     with pytest.raises(ImportFileError, match="row 2: a spreadsheet turned the barcode"):
-        run_import(build_workbook([HEADER, [3900100000000010, *ROW[1:]]]))
+        run_import(build_workbook(rows, first_cell_format=barcode_format))
 
 
 def test_several_sheets_with_barcodes_are_refused(run_import):
