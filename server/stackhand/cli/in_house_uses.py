@@ -5,10 +5,13 @@ from typing import Annotated
 from zoneinfo import ZoneInfo
 
 import typer
+from sqlmodel import Session
 
 from stackhand.cli.parameters import InstitutionId
 from stackhand.database import open_session
-from stackhand.library_systems.builtin.system import BuiltinLibrarySystem
+from stackhand.library_systems.factory import create_library_system
+from stackhand.models.institution import InstitutionRow
+from stackhand.schemas.institutions import LibrarySystemKind
 from stackhand.services.in_house_uses import InHouseUse, list_in_house_uses
 from stackhand.services.institutions import get_institution
 
@@ -36,9 +39,7 @@ def export_in_house_uses(
         time_zone = ZoneInfo(institution.time_zone)
         start_at = first_day.replace(tzinfo=time_zone) if first_day else None
         end_at = last_day.replace(tzinfo=time_zone) + timedelta(days=1) if last_day else None
-        # This is empty for a remote system, whose branch ids are readable codes.
-        branches = BuiltinLibrarySystem(session, institution).list_branches()
-        branch_names = {branch.id: branch.name for branch in branches}
+        branch_names = _load_branch_names(session, institution)
 
         use_count = 0
         with file.open("x", encoding="utf-8-sig", newline="") as output:
@@ -49,6 +50,14 @@ def export_in_house_uses(
                 writer.writerow(_build_row(use, branch_name, time_zone))
                 use_count += 1
     typer.echo(f"Wrote {use_count} in-house uses to {file}.")
+
+
+def _load_branch_names(session: Session, institution: InstitutionRow) -> dict[str, str]:
+    """Return names by branch id. A remote system is not queried: its ids are readable codes."""
+    if institution.library_system != LibrarySystemKind.BUILTIN:
+        return {}
+    branches = create_library_system(session, institution).list_branches()
+    return {branch.id: branch.name for branch in branches}
 
 
 def _build_row(use: InHouseUse, branch_name: str, time_zone: ZoneInfo) -> list[str]:

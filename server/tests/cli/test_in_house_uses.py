@@ -3,6 +3,7 @@ from pathlib import Path
 
 import pytest
 
+from stackhand.schemas.institutions import LibrarySystemKind
 from tests.factories import create_item
 from tests.support.api_requests import build_scan, start_work_session, submit_scans
 
@@ -40,6 +41,16 @@ def test_row_describes_the_use_in_local_time(run_command, institution, record_us
             "title": "Émile",
         }
     ]
+
+
+def test_koha_branch_is_exported_by_id(run_command, session, institution, branch, record_use):
+    record_use()
+    institution.library_system = LibrarySystemKind.KOHA
+    session.commit()
+
+    run_command(f"export-in-house-uses {institution.id} uses.csv")
+
+    assert read_exported_rows()[0]["branch"] == str(branch.id)
 
 
 @pytest.mark.parametrize("title", ["=1+1", "+SUM(A1)", "-2", "@home"])
