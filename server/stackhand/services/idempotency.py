@@ -16,7 +16,8 @@ from stackhand.services.context import StaffContext
 from stackhand.services.idempotency_keys import IdempotencyKey, Outcome
 from stackhand.services.items import get_item
 
-CONCURRENT_REPEAT_TIMEOUT_SECONDS = 10
+# Half the deadline of a remote system, so that an attempt after the wait has time to finish.
+CONCURRENT_REPEAT_TIMEOUT_SECONDS = 5
 POLL_INTERVAL_SECONDS = 0.1
 
 
@@ -67,6 +68,9 @@ def _attempt_remote(context: StaffContext, write: ItemWrite, key: IdempotencyKey
     context.session.commit()
     try:
         outcome = _apply_write(context, write, item, interrupted_write)
+    except LibrarySystemTimeoutError:
+        # The write can still be running, so the lease keeps a retry from overlapping it.
+        raise
     except Exception:
         context.session.rollback()
         key.expire_lease()

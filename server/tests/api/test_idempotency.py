@@ -6,7 +6,7 @@ from unittest.mock import DEFAULT, Mock
 import pytest
 
 from stackhand.database import get_engine
-from stackhand.errors import LibrarySystemTimeoutError, TokenExpiredError
+from stackhand.errors import LibrarySystemUnavailableError, TokenExpiredError
 from stackhand.library_systems.builtin.accounts import Role
 from stackhand.library_systems.builtin.system import BuiltinLibrarySystem
 from stackhand.models.idempotency_key import IdempotencyKeyRow
@@ -109,7 +109,9 @@ class TestRemoteSystem:
 
         assert observed == {"used_connection_count": 0, "key_count": 1}
 
-    @pytest.mark.parametrize("error", [LibrarySystemTimeoutError, TokenExpiredError, RuntimeError])
+    @pytest.mark.parametrize(
+        "error", [LibrarySystemUnavailableError, TokenExpiredError, RuntimeError]
+    )
     def test_failure_is_not_stored(self, staff_client, item, remote_check_in, error):
         remote_check_in.side_effect = [error("first attempt"), DEFAULT]
         post_check_in(staff_client, item, "key")
@@ -119,7 +121,7 @@ class TestRemoteSystem:
     def test_retry_receives_the_status_before_the_first_attempt(
         self, session, staff_client, lost_item, remote_check_in
     ):
-        remote_check_in.side_effect = [LibrarySystemTimeoutError("response lost"), DEFAULT]
+        remote_check_in.side_effect = [LibrarySystemUnavailableError("response lost"), DEFAULT]
         post_check_in(staff_client, lost_item, "key")
         lost_item.status = ItemStatus.AVAILABLE
         session.commit()

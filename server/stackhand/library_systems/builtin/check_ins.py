@@ -10,10 +10,9 @@ from stackhand.library_systems.builtin.branches import resolve_branch_id
 from stackhand.library_systems.builtin.item_locks import LockedItem, lock_item, update_item
 from stackhand.library_systems.builtin.scope import InstitutionScope
 from stackhand.library_systems.builtin.tables import IS_OPEN_LOAN, LoanRow
-from stackhand.schemas.check_ins import CheckInResult, ClearedStatus, Routing
+from stackhand.library_systems.rules import get_cleared_status
+from stackhand.schemas.check_ins import CheckInResult, Routing
 from stackhand.schemas.items import Item, ItemStatus
-
-_CLEARED_STATUSES = {ItemStatus.MISSING: ClearedStatus.MISSING, ItemStatus.LOST: ClearedStatus.LOST}
 
 _CLOSE_LOAN = update(LoanRow).where(
     col(LoanRow.item_id) == bindparam("returned_item_id"), IS_OPEN_LOAN
@@ -36,7 +35,7 @@ def check_in_item(scope: InstitutionScope, barcode: str, branch_id: str) -> Chec
     item = update_item(scope, locked, status=route.status)
     return CheckInResult(
         item_barcode=barcode,
-        cleared_status=_CLEARED_STATUSES.get(locked.item.status),
+        cleared_status=get_cleared_status(locked.item.status),
         routing=route.routing,
         destination_branch_id=route.destination_branch_id,
         scanned_at=scanned_at,

@@ -1,16 +1,15 @@
 """Changing an item's permanent or temporary location."""
 
-from stackhand.errors import MonographsOnlyError
 from stackhand.library_systems.builtin.branches import validate_location
 from stackhand.library_systems.builtin.item_locks import lock_item, update_item
 from stackhand.library_systems.builtin.scope import InstitutionScope
-from stackhand.schemas.items import Item, ItemFormat, LocationChange
+from stackhand.library_systems.rules import validate_monograph
+from stackhand.schemas.items import Item, LocationChange
 
 
 def change_item_location(scope: InstitutionScope, barcode: str, change: LocationChange) -> Item:
     locked = lock_item(scope, barcode)
-    if locked.item.format == ItemFormat.SERIAL:
-        raise MonographsOnlyError("Location change supports monographs only")
+    validate_monograph(locked.item.format)
     changes = change.model_dump()
     [location] = changes.values()
     if location is not None:

@@ -10,11 +10,11 @@ from stackhand.library_systems.builtin.items import (
     IS_ITEM_WITH_BARCODE,
     IS_OPEN_LOAN_OF_ITEM,
     ITEM_COLUMNS,
-    ITEM_NOT_FOUND_MESSAGE,
     OLDEST_OPEN_HOLD_ID,
 )
 from stackhand.library_systems.builtin.scope import InstitutionScope
 from stackhand.library_systems.builtin.tables import HoldRow, ItemRow, LoanRow
+from stackhand.library_systems.rules import ITEM_NOT_FOUND_MESSAGE
 from stackhand.schemas.items import Item, ItemStatus
 
 _LOCK_ITEM = select(col(ItemRow.id)).where(IS_ITEM_WITH_BARCODE).with_for_update(key_share=True)

@@ -15,9 +15,8 @@ from stackhand.library_systems.builtin.tables import (
     ItemRow,
     LoanRow,
 )
+from stackhand.library_systems.rules import ITEM_NOT_FOUND_MESSAGE
 from stackhand.schemas.items import Item
-
-ITEM_NOT_FOUND_MESSAGE = "Barcode not found in catalog"
 
 IS_ITEM_WITH_BARCODE = and_(
     col(ItemRow.institution_id) == INSTITUTION_ID, col(ItemRow.barcode) == bindparam("barcode")

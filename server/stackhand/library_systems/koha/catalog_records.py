@@ -5,11 +5,12 @@ from collections import Counter
 
 from stackhand.errors import NotFoundError
 from stackhand.library_systems.koha.client import SearchResult
-from stackhand.library_systems.koha.item_conversion import format_title, trim_punctuation
+from stackhand.library_systems.koha.item_conversion import format_title
 from stackhand.library_systems.koha.item_queries import IS_NOT_WITHDRAWN, search_items
 from stackhand.library_systems.koha.items import resolve_items
 from stackhand.library_systems.koha.resources import KohaBiblio, KohaItem
 from stackhand.library_systems.koha.scope import KohaScope
+from stackhand.library_systems.rules import strip_trailing_separator
 from stackhand.schemas.catalog import BranchAvailability, CatalogRecord, CatalogRecordDetail
 from stackhand.schemas.items import Item, ItemStatus
 
@@ -37,8 +38,8 @@ def get_catalog_record(scope: KohaScope, record_id: str) -> CatalogRecordDetail:
     return CatalogRecordDetail(
         **dict(_build_record(scope, biblio, items)),
         # Koha joins repeated MARC subfields with a vertical bar.
-        isbn=trim_punctuation((biblio.isbn or "").split("|")[0]) or None,
-        publisher=trim_punctuation((biblio.publisher or "").split("|")[0]) or None,
+        isbn=strip_trailing_separator((biblio.isbn or "").split("|")[0]) or None,
+        publisher=strip_trailing_separator((biblio.publisher or "").split("|")[0]) or None,
         items=sorted(items, key=lambda item: item.branch_id),
     )
 
@@ -60,7 +61,7 @@ def _build_record(scope: KohaScope, biblio: KohaBiblio, items: list[Item]) -> Ca
     return CatalogRecord(
         id=str(biblio.biblio_id),
         title=format_title(biblio),
-        author=trim_punctuation(biblio.author),
+        author=strip_trailing_separator(biblio.author),
         call_number=next((item.call_number for item in copies if item.call_number), ""),
         format=scope.codes.get_format(biblio, biblio.item_type),
         publication_year=_get_publication_year(biblio),

@@ -20,19 +20,15 @@ from stackhand.library_systems.koha.item_queries import fetch_circulation, fetch
 from stackhand.library_systems.koha.parsing import create_response_error, parse_response
 from stackhand.library_systems.koha.resources import (
     KohaCheckin,
-    KohaHoldStatus,
     KohaItem,
     KohaRefusal,
 )
+from stackhand.library_systems.koha.retries import is_new_checkout
 from stackhand.library_systems.koha.scope import KohaScope
-from stackhand.schemas.check_ins import CheckInResult, ClearedStatus, Routing
-from stackhand.schemas.items import ItemStatus
+from stackhand.library_systems.rules import get_cleared_status
+from stackhand.schemas.check_ins import CheckInResult, Routing
 
 _REFUSAL_STATUSES = {HTTPStatus.FORBIDDEN, HTTPStatus.CONFLICT, HTTPStatus.PRECONDITION_FAILED}
-_CLEARED_STATUSES: dict[ItemStatus | None, ClearedStatus] = {
-    ItemStatus.MISSING: ClearedStatus.MISSING,
-    ItemStatus.LOST: ClearedStatus.LOST,
-}
 
 
 @dataclass(frozen=True)
@@ -65,7 +61,7 @@ def check_in_item(
     )
     return CheckInResult(
         item_barcode=barcode,
-        cleared_status=_CLEARED_STATUSES.get(prior_status),
+        cleared_status=get_cleared_status(prior_status),
         routing=hold_routing if destination.is_for_hold else Routing.SHELVE,
         destination_branch_id=destination.branch_id if is_leaving else None,
         scanned_at=datetime.now(UTC),
@@ -82,16 +78,16 @@ def _find_completed_routing(
     """
     circulation = fetch_circulation(client, koha_item)
     checkout, hold, transfer = circulation.checkout, circulation.first_hold, circulation.transfer
-    if checkout and checkout.is_created_since(interrupted_write.started_at):
+    if checkout and is_new_checkout(checkout, interrupted_write):
         raise CheckInRefusedError(
-            "The item was checked out after the first attempt of this check-in",
+            "The loan can be newer than the first attempt of this check-in",
             item_title=format_title(koha_item.biblio),
         )
     if checkout or koha_item.lost_status or (hold and hold.status is None):
         return None
     if transfer and transfer.sent_date and transfer.from_library_id == branch_id:
         return _Destination(transfer.to_library_id, is_for_hold=hold is not None)
-    if hold and hold.status == KohaHoldStatus.WAITING and hold.pickup_library_id == branch_id:
+    if hold and hold.is_waiting_at(branch_id):
         return _Destination(branch_id, is_for_hold=True)
     return None
 
@@ -123,7 +119,7 @@ def _confirm_routing(client: KohaClient, checkin: KohaCheckin, branch_id: str) -
     if transfer and transfer.sent_date and transfer.to_library_id != hold.pickup_library_id:
         # Koha would keep this transfer open, and the item would be in transit to two libraries.
         _send_action(client, checkin, "transfer_cancellation")
-    if hold.status != KohaHoldStatus.WAITING:
+    if not hold.is_waiting_at(branch_id):
         _send_action(client, checkin, "hold_confirmation")
     return _Destination(hold.pickup_library_id, is_for_hold=True)
 

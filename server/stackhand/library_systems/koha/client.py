@@ -111,6 +111,7 @@ class KohaClient:
         return f"{self._base_url}/cgi-bin/koha/{path}"
 
     def _send_request(self, request: httpx.Request) -> httpx.Response:
+        request.headers.update({"user-agent": "Stackhand", "accept-encoding": "gzip"})
         if self.koha_session.session_id:
             request.headers["cookie"] = f"{SESSION_COOKIE_NAME}={self.koha_session.session_id}"
         # Committing returns the database connection to the pool for the duration of the call.

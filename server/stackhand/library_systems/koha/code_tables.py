@@ -12,11 +12,11 @@ from stackhand.library_systems.koha.resources import (
     KohaItemType,
     KohaLibrary,
 )
+from stackhand.library_systems.rules import UNASSIGNED_LOCATION
 from stackhand.schemas.branches import Branch
 from stackhand.schemas.items import ItemFormat
 from stackhand.text_folding import fold_text
 
-_UNASSIGNED_LOCATION = "Unassigned"
 _MISSING_WORDS = ("missing", "manquant", "introuvable", "vermisst", "faltante", "no localizado")
 
 
@@ -80,7 +80,7 @@ class CodeTables:
 
     def _fetch_location_names(self) -> dict[str, str]:
         """Stackhand identifies a location by name, so a shared description gets its code."""
-        descriptions = {"": _UNASSIGNED_LOCATION} | self._get_descriptions().get("LOC", {})
+        descriptions = {"": UNASSIGNED_LOCATION} | self._get_descriptions().get("LOC", {})
         counts = Counter(descriptions.values())
         return {
             code: f"{description} ({code})" if code and counts[description] > 1 else description

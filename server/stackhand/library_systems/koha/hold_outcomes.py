@@ -1,6 +1,7 @@
 """Finding out why an entry has left Koha's holds queue."""
 
 import json
+from http import HTTPStatus
 
 from stackhand.library_systems.koha.client import KohaClient
 from stackhand.library_systems.koha.parsing import parse_response, parse_rows
@@ -58,7 +59,11 @@ def _fetch_lent_item_ids(client: KohaClient, entry: KohaQueueEntry) -> set[int |
             "_order_by": "-me.checkout_date",
         }
         path = f"/biblios/{entry.biblio_id}/checkouts"
-        checkouts += parse_rows(client.call_api("GET", path, parameters=parameters), KohaCheckout)
+        response = client.call_api("GET", path, parameters=parameters)
+        if response.status_code == HTTPStatus.NOT_FOUND:
+            # The record was deleted, or merged into another.
+            return set()
+        checkouts += parse_rows(response, KohaCheckout)
     return {
         checkout.item_id
         for checkout in checkouts

@@ -1,6 +1,5 @@
 """Koha's item records as Stackhand items."""
 
-import re
 from dataclasses import dataclass
 from datetime import UTC, datetime, time
 from zoneinfo import ZoneInfo
@@ -8,11 +7,10 @@ from zoneinfo import ZoneInfo
 from stackhand.call_numbers import format_copy_number, format_volume
 from stackhand.library_systems.koha.resources import KohaBiblio, KohaItem
 from stackhand.library_systems.koha.scope import KohaScope
+from stackhand.library_systems.rules import strip_trailing_separator
 from stackhand.schemas.items import Item, ItemStatus
 from stackhand.text_folding import fold_text
 
-# MARC subfields end with the punctuation that introduces the next subfield.
-_TRAILING_PUNCTUATION = re.compile(r"[\s/:;,=]+$")
 _DUE_TIME = time(23, 59)
 
 
@@ -33,7 +31,7 @@ def convert_item(scope: KohaScope, koha_item: KohaItem, state: RoutingState) -> 
         barcode=koha_item.external_id,
         catalog_record_id=str(biblio.biblio_id),
         title=format_title(biblio),
-        author=trim_punctuation(biblio.author),
+        author=strip_trailing_separator(biblio.author),
         format=scope.codes.get_format(biblio, koha_item.effective_item_type_id),
         call_number=koha_item.callnumber or "",
         volume=format_volume(koha_item.serial_issue_number),
@@ -57,12 +55,8 @@ def get_loss_status(scope: KohaScope, koha_item: KohaItem) -> ItemStatus | None:
 
 
 def format_title(biblio: KohaBiblio) -> str:
-    parts = [trim_punctuation(biblio.title), trim_punctuation(biblio.subtitle)]
+    parts = [strip_trailing_separator(biblio.title), strip_trailing_separator(biblio.subtitle)]
     return " : ".join(filter(None, parts))
-
-
-def trim_punctuation(subfield: str | None) -> str:
-    return _TRAILING_PUNCTUATION.sub("", subfield or "")
 
 
 def _get_circulation_status(koha_item: KohaItem, state: RoutingState) -> ItemStatus:

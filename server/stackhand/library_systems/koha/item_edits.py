@@ -6,15 +6,15 @@ database column. A form does not report a refusal, so each change is read back.
 
 from typing import NamedTuple
 
-from stackhand.errors import MonographsOnlyError, PermissionDeniedError, UnknownLocationError
+from stackhand.errors import PermissionDeniedError, UnknownLocationError
 from stackhand.library_systems.koha.item_conversion import get_loss_status
 from stackhand.library_systems.koha.item_queries import fetch_item
 from stackhand.library_systems.koha.items import resolve_item
 from stackhand.library_systems.koha.resources import KohaItem
 from stackhand.library_systems.koha.scope import KohaScope
+from stackhand.library_systems.rules import validate_monograph
 from stackhand.schemas.items import (
     Item,
-    ItemFormat,
     ItemStatus,
     LocationChange,
     PermanentLocationChange,
@@ -30,9 +30,7 @@ class _LocationCodes(NamedTuple):
 
 def change_item_location(scope: KohaScope, barcode: str, change: LocationChange) -> Item:
     koha_item = fetch_item(scope.client, barcode)
-    item_format = scope.codes.get_format(koha_item.biblio, koha_item.effective_item_type_id)
-    if item_format == ItemFormat.SERIAL:
-        raise MonographsOnlyError("Location change supports monographs only")
+    validate_monograph(scope.codes.get_format(koha_item.biblio, koha_item.effective_item_type_id))
     new_codes = _apply_change(scope, _get_location_codes(koha_item), change)
     if new_codes == _get_location_codes(koha_item):
         return resolve_item(scope, koha_item)

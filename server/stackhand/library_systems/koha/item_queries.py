@@ -8,6 +8,7 @@ from urllib.parse import quote
 from stackhand.errors import ItemNotFoundError
 from stackhand.library_systems.koha.client import Condition, KohaClient, SearchResult
 from stackhand.library_systems.koha.resources import KohaItem, KohaItemCirculation
+from stackhand.library_systems.rules import ITEM_NOT_FOUND_MESSAGE
 
 SHELF_ORDER = "+me.call_number_sort,+me.item_id"
 REVERSE_SHELF_ORDER = "-me.call_number_sort,-me.item_id"
@@ -35,7 +36,7 @@ def search_items(
 def fetch_item(client: KohaClient, barcode: str) -> KohaItem:
     koha_items = fetch_items(client, [barcode])
     if not koha_items:
-        raise ItemNotFoundError("Barcode not found in catalog")
+        raise ItemNotFoundError(ITEM_NOT_FOUND_MESSAGE)
     return koha_items[0]
 
 
@@ -58,7 +59,7 @@ def fetch_circulation(client: KohaClient, koha_item: KohaItem) -> KohaItemCircul
         embed="checkout,transfer,first_hold",
     ).rows
     if not rows:
-        raise ItemNotFoundError(f"item {koha_item.external_id!r} was deleted")
+        raise ItemNotFoundError(ITEM_NOT_FOUND_MESSAGE)
     return rows[0]
 
 

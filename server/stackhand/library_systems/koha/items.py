@@ -14,8 +14,9 @@ from stackhand.library_systems.koha.resources import KohaHoldStatus, KohaItem, K
 from stackhand.library_systems.koha.scope import KohaScope
 from stackhand.schemas.items import Item
 
-# Whether a hold is waiting takes one call for each item. This many fit well into the deadline.
-MAX_HOLD_LOOKUP_COUNT = 25
+# Whether a hold is waiting takes one call for each item. This many take about half the deadline.
+# Further held items of the same list report only that they have an open hold.
+MAX_HOLD_LOOKUP_COUNT = 50
 
 
 def get_item(scope: KohaScope, barcode: str) -> Item:
@@ -33,39 +34,44 @@ def resolve_item(scope: KohaScope, koha_item: KohaItem) -> Item:
 
 def resolve_items(scope: KohaScope, koha_items: Sequence[KohaItem]) -> list[Item]:
     """Read the holds and transfers of `koha_items`, and return the items in the same order."""
-    client = scope.client
+    states = _fetch_routing_states(scope.client, koha_items)
+    return [convert_item(scope, koha_item, states[koha_item.item_id]) for koha_item in koha_items]
+
+
+def _fetch_routing_states(
+    client: KohaClient, koha_items: Sequence[KohaItem]
+) -> dict[int, RoutingState]:
     item_ids = [koha_item.item_id for koha_item in koha_items]
     in_transit_ids = _filter_item_ids(client, "/items", item_ids, _status="in_transit")
     # This filter misses a hold on the title until it is trapped; only the queue has those.
     held_ids = _filter_item_ids(client, "/items", item_ids, _status="on_hold")
-    held_items_in_branch = [
-        koha_item
-        for koha_item in koha_items
-        if koha_item.item_id in held_ids - in_transit_ids and not koha_item.checked_out_date
-    ]
-    # So many held items in one batch are most likely the hold shelf itself.
-    waiting_ids = {koha_item.item_id for koha_item in held_items_in_branch[MAX_HOLD_LOOKUP_COUNT:]}
-    for koha_item in held_items_in_branch[:MAX_HOLD_LOOKUP_COUNT]:
-        hold = fetch_circulation(client, koha_item).first_hold
-        if hold is None:  # The item's holds are suspended, or start on a later date.
-            held_ids.remove(koha_item.item_id)
-        elif hold.status == KohaHoldStatus.WAITING:
-            waiting_ids.add(koha_item.item_id)
-    if client.koha_session.can_circulate:
-        held_ids |= _filter_item_ids(client, "/holds/queue", item_ids)
-
-    states = (
-        RoutingState(
-            has_open_hold=item_id in held_ids,
-            is_on_hold_shelf=item_id in waiting_ids,
+    can_read_queue = client.koha_session.can_circulate
+    queued_ids = _filter_item_ids(client, "/holds/queue", item_ids) if can_read_queue else set()
+    states = {
+        item_id: RoutingState(
+            has_open_hold=item_id in held_ids or item_id in queued_ids,
             is_in_transit=item_id in in_transit_ids,
         )
         for item_id in item_ids
-    )
-    return [
-        convert_item(scope, koha_item, state)
-        for koha_item, state in zip(koha_items, states, strict=True)
+    }
+
+    possibly_waiting_ids = held_ids - queued_ids - in_transit_ids
+    possibly_waiting_items = [
+        koha_item
+        for koha_item in koha_items
+        if koha_item.item_id in possibly_waiting_ids and not koha_item.checked_out_date
     ]
+    for koha_item in possibly_waiting_items[:MAX_HOLD_LOOKUP_COUNT]:
+        states[koha_item.item_id] = _fetch_hold_state(client, koha_item)
+    return states
+
+
+def _fetch_hold_state(client: KohaClient, koha_item: KohaItem) -> RoutingState:
+    hold = fetch_circulation(client, koha_item).first_hold
+    if hold is None:
+        # The item's holds are suspended, or start on a later date.
+        return RoutingState()
+    return RoutingState(has_open_hold=True, is_on_hold_shelf=hold.status == KohaHoldStatus.WAITING)
 
 
 def _filter_item_ids(

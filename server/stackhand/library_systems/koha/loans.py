@@ -16,12 +16,13 @@ from stackhand.errors import (
 )
 from stackhand.library_systems.base import InterruptedWrite
 from stackhand.library_systems.koha.client import KohaClient
-from stackhand.library_systems.koha.item_conversion import format_title
+from stackhand.library_systems.koha.item_conversion import RoutingState, convert_item, format_title
 from stackhand.library_systems.koha.item_queries import fetch_circulation, fetch_item, fetch_items
-from stackhand.library_systems.koha.items import get_item, resolve_items
+from stackhand.library_systems.koha.items import resolve_items
 from stackhand.library_systems.koha.parsing import parse_response
 from stackhand.library_systems.koha.patrons import fetch_patron
 from stackhand.library_systems.koha.resources import KohaCheckout, KohaItem, KohaRefusal
+from stackhand.library_systems.koha.retries import is_new_checkout
 from stackhand.library_systems.koha.scope import KohaScope
 from stackhand.library_systems.koha.staff_pages import parse_staff_page
 from stackhand.schemas.items import Item
@@ -54,9 +55,14 @@ def create_loan(
         checkout = _create_checkout(scope.client, patron_id, koha_item)
     elif checkout.patron_id != patron_id:
         raise ItemOnLoanToAnotherPatronError("On loan to another patron", item_title=title)
-    elif not (interrupted_write and checkout.is_created_since(interrupted_write.started_at)):
+    elif not (interrupted_write and is_new_checkout(checkout, interrupted_write)):
         raise ItemOnLoanToPatronError("Already on loan to this patron", item_title=title)
-    return _build_loan(patron_barcode, get_item(scope, item_barcode), checkout)
+
+    # Reading the item again could time out, and hide that the loan exists.
+    koha_item.checked_out_date = checkout.due_date.date()
+    koha_item.holding_library_id = branch_id
+    koha_item.lost_status = 0
+    return _build_loan(patron_barcode, convert_item(scope, koha_item, RoutingState()), checkout)
 
 
 def list_open_loans(

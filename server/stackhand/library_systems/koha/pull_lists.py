@@ -5,21 +5,23 @@ new or has changed. Progress is committed before each call, and a retry continue
 """
 
 from collections.abc import Iterator
-from datetime import UTC, datetime, timedelta
+from contextlib import suppress
+from datetime import UTC, datetime
 from uuid import uuid4
 
+from stackhand.errors import LibrarySystemTimeoutError, LibrarySystemUnavailableError
 from stackhand.library_systems.koha import queue_entries
 from stackhand.library_systems.koha.client import Condition
 from stackhand.library_systems.koha.hold_outcomes import determine_state
 from stackhand.library_systems.koha.item_conversion import RoutingState, convert_item
 from stackhand.library_systems.koha.item_queries import search_items, split_into_batches
 from stackhand.library_systems.koha.resources import KohaQueueEntry
+from stackhand.library_systems.koha.retries import MAX_CLOCK_SKEW
 from stackhand.library_systems.koha.scope import KohaScope
 from stackhand.library_systems.koha.tables import QueueEntryRow, QueueEntryState
 from stackhand.schemas.holds import Hold, HoldType
 from stackhand.schemas.items import Item
 
-_MAX_CLOCK_SKEW = timedelta(minutes=5)
 # With less time left, the remaining vanished entries are looked up by the next request.
 _MIN_SECONDS_FOR_LOOKUP = 5
 
@@ -68,7 +70,7 @@ def _update_rows(
 ) -> None:
     if not matches:
         return
-    changed_since = min(row.last_queued_at for row, _ in matches) - _MAX_CLOCK_SKEW
+    changed_since = min(row.last_queued_at for row, _ in matches) - MAX_CLOCK_SKEW
     is_changed = {"me.timestamp": {">=": changed_since.isoformat(timespec="seconds")}}
     item_ids = [entry.item_id for _, entry in matches]
     changed_items = dict(_fetch_queued_items(scope, item_ids, is_changed))
@@ -85,9 +87,13 @@ def _explain_vanished_rows(
     # Pulled rows come first: a staff member has those items in hand.
     for row in sorted(rows, key=lambda row: row.id not in pulled_ids):
         is_pulled = row.id in pulled_ids
-        if is_pulled or row.state == QueueEntryState.QUEUED:
-            entry = queue_entries.decrypt_entry(row)
-            queue_entries.set_state(row, determine_state(scope.client, entry, is_pulled))
+        entry = queue_entries.decrypt_entry(row)
+        if entry is None:
+            queue_entries.set_state(row, QueueEntryState.CLOSED)
+        elif is_pulled or row.state == QueueEntryState.QUEUED:
+            # The list is usable without this row's state, and the next request tries again.
+            with suppress(LibrarySystemTimeoutError, LibrarySystemUnavailableError):
+                queue_entries.set_state(row, determine_state(scope.client, entry, is_pulled))
             if scope.client.remaining_seconds < _MIN_SECONDS_FOR_LOOKUP:
                 return
 

@@ -2,6 +2,7 @@
 
 from datetime import UTC, datetime, timedelta
 
+from cryptography.fernet import InvalidToken
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, select
 
@@ -75,7 +76,7 @@ def delete_expired_rows(scope: KohaScope) -> None:
     scope.session.exec(
         delete(QueueEntryRow)
         .filter_by(institution_id=scope.institution.id)
-        .where(col(QueueEntryRow.state).in_([QueueEntryState.UNQUEUED, QueueEntryState.CLOSED]))
+        .where(col(QueueEntryRow.state) != QueueEntryState.CANCELLED)
         .where(col(QueueEntryRow.last_queued_at) < datetime.now(UTC) - RETENTION)
     )
 
@@ -85,9 +86,12 @@ def compute_fingerprint(scope: KohaScope, entry: KohaQueueEntry) -> str:
     return compute_keyed_hash(scope.institution.id + entry.model_dump_json(include=fields))
 
 
-def decrypt_entry(row: QueueEntryRow) -> KohaQueueEntry:
-    assert row.encrypted_entry is not None, f"row {row.id} is {row.state}"
-    return KohaQueueEntry.model_validate_json(decrypt_text(row.encrypted_entry))
+def decrypt_entry(row: QueueEntryRow) -> KohaQueueEntry | None:
+    """Return None if `row` has no entry, or was stored under another SECRET_KEY."""
+    try:
+        return KohaQueueEntry.model_validate_json(decrypt_text(row.encrypted_entry or ""))
+    except InvalidToken:
+        return None
 
 
 def convert_row(row: QueueEntryRow) -> Hold:

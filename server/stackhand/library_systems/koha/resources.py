@@ -1,6 +1,6 @@
 """The fields of Koha's JSON resources that Stackhand reads, under Koha's names."""
 
-from datetime import date, datetime
+from datetime import date
 from enum import StrEnum
 
 from pydantic import AwareDatetime, BaseModel, Field, JsonValue
@@ -86,6 +86,9 @@ class KohaHold(BaseModel):
     status: KohaHoldStatus | None
     """None until a check-in traps the hold."""
 
+    def is_waiting_at(self, library_id: str) -> bool:
+        return self.status == KohaHoldStatus.WAITING and self.pickup_library_id == library_id
+
 
 class KohaRecall(BaseModel):
     pickup_library_id: str
@@ -102,10 +105,6 @@ class KohaCheckout(BaseModel):
     patron_id: int
     checkout_date: AwareDatetime
     due_date: AwareDatetime
-
-    def is_created_since(self, instant: datetime) -> bool:
-        # Koha stores whole seconds.
-        return self.checkout_date >= instant.replace(microsecond=0)
 
 
 class KohaItemCirculation(BaseModel):

@@ -70,11 +70,12 @@ class KohaMock:
         """Empty the holds queue. The parameters are what Koha has for the hold's patron."""
         self.set_rows("/holds/queue")
         self.router.get("/cgi-bin/koha/svc/holds").respond(json={"aaData": patron_holds})
-        for checked_in, checkouts in [("false", open_checkouts), ("true", returned_checkouts)]:
-            route = self.router.get(
-                "/api/v1/biblios/7/checkouts", params={"checked_in": checked_in}
-            )
-            route.mock(build_list_response(checkouts))
+        checkouts = {"false": open_checkouts, "true": returned_checkouts}
+
+        def respond_with_checkouts(request):
+            return build_list_response(checkouts[request.url.params["checked_in"]])
+
+        self.router.get("/api/v1/biblios/7/checkouts").mock(side_effect=respond_with_checkouts)
 
     def set_login(self, username="desk"):
         """Accept any password for `username`, who has every permission."""

@@ -6,6 +6,7 @@ import pytest
 from stackhand.errors import BranchNotFoundError, BranchNotPermittedError, CheckInRefusedError
 from stackhand.library_systems.base import InterruptedWrite
 from stackhand.schemas.items import ItemStatus
+from stackhand.services.idempotency_keys import LEASE_DURATION
 from tests.library_systems.koha.payloads import (
     BARCODE,
     CHECKOUT_DATE,
@@ -30,8 +31,8 @@ def get_outcome(result):
     return (result.routing, result.destination_branch_id, result.item.status)
 
 
-def retry_check_in(system, started_at=DAY_AFTER_CHECKOUT):
-    return system.check_in_item(BARCODE, "CPL", InterruptedWrite(started_at, ItemStatus.AVAILABLE))
+def retry_check_in(system, started_at=DAY_AFTER_CHECKOUT, prior_status=ItemStatus.CHECKED_OUT):
+    return system.check_in_item(BARCODE, "CPL", InterruptedWrite(started_at, prior_status))
 
 
 def test_check_in_names_item_and_selected_branch(system, koha):
@@ -64,6 +65,7 @@ def test_check_in_routes_item(system, koha, checkin_fields, expected_outcome):
         ({"hold": build_hold()}, ["hold_confirmation"]),
         ({"hold": build_hold(status="T")}, ["hold_confirmation"]),
         ({"hold": build_hold(status="W")}, []),
+        ({"hold": build_hold("MPL", "W")}, ["hold_confirmation"]),
         ({"recall": RECALL, "hold": build_hold()}, ["recall_confirmation"]),
         ({"transfer": build_transfer()}, []),
         ({"transfer": build_transfer(is_sent=False)}, ["transfer_confirmation"]),
@@ -159,16 +161,26 @@ def test_retry_completes_unfinished_check_in(system, koha, circulation):
     assert koha.list_writes() == ["checkins", "hold_confirmation"]
 
 
-def test_retry_does_not_close_newer_loan(system, koha):
+@pytest.mark.parametrize(
+    ("started_at", "prior_status"),
+    [
+        pytest.param(CHECKED_OUT_AT - timedelta(hours=1), ItemStatus.CHECKED_OUT, id="later date"),
+        pytest.param(CHECKED_OUT_AT + timedelta(minutes=1), ItemStatus.LOST, id="clock skew"),
+        pytest.param(DAY_AFTER_CHECKOUT, ItemStatus.AVAILABLE, id="no prior loan"),
+    ],
+)
+def test_retry_does_not_close_newer_loan(system, koha, started_at, prior_status):
     koha.set_circulation(checkout=build_checkout())
 
     with pytest.raises(CheckInRefusedError):
-        retry_check_in(system, started_at=CHECKED_OUT_AT - timedelta(minutes=1))
+        retry_check_in(system, started_at, prior_status)
 
     assert koha.list_writes() == []
 
 
-def test_request_repeated_after_timeout_returns_result_of_first_write(staff_client, koha):
+def test_request_repeated_after_timeout_returns_result_of_first_write(
+    staff_client, koha, advance_clock
+):
     request = {
         "json": {"itemBarcode": BARCODE, "branchId": "CPL"},
         "headers": {"Idempotency-Key": "key-1"},
@@ -176,6 +188,7 @@ def test_request_repeated_after_timeout_returns_result_of_first_write(staff_clie
     koha.set_items(build_item(lost_status=LOST))
     koha.router.post("/api/v1/checkins").mock(side_effect=httpx.ReadTimeout)
     assert staff_client.post("/checkin", **request).status_code == 504
+    advance_clock(LEASE_DURATION)
     koha.set_items(build_item())
     koha.set_circulation(transfer=build_transfer("MPL"))
 

@@ -32,6 +32,13 @@ def test_koha_failure_becomes_typed_error(staff_client, koha, outcome, expected)
     assert (response.status_code, response.json()["code"]) == expected
 
 
+def test_call_identifies_stackhand_and_accepts_compression(system, koha):
+    system.list_branches()
+
+    headers = koha.list_requests()[0].headers
+    assert (headers["user-agent"], headers["accept-encoding"]) == ("Stackhand", "gzip")
+
+
 def test_redirect_is_not_followed(staff_client, koha):
     koha.router.get("/api/v1/libraries").respond(307, headers={"location": "https://other.example"})
 

@@ -34,8 +34,9 @@ def other_client(sign_in, create_koha_institution):
 
 
 @pytest.fixture
-def lookups(staff_client, other_client, release_event):
+def lookups(staff_client, other_client, release_event, monkeypatch):
     """Futures of one lookup more than the limit, after the first of them has completed."""
+    monkeypatch.setattr(DEADLINE_SETTING, TIMEOUT_SECONDS)
     request_count = ADMITTED_REQUEST_COUNT + 1
     with ThreadPoolExecutor(request_count) as executor:
         futures = [executor.submit(staff_client.get, "/branches") for _ in range(request_count)]

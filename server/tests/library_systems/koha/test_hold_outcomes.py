@@ -75,6 +75,18 @@ def test_state_of_vanished_pulled_row_follows_koha(
     assert fetch_row_state(staff_client) == expected
 
 
+@pytest.mark.parametrize(
+    ("status", "expected"),
+    [pytest.param(404, "cancelled", id="deleted record"), pytest.param(500, "open", id="failure")],
+)
+def test_error_for_one_row_does_not_fail_list(staff_client, koha, hold_path, status, expected):
+    staff_client.post(f"{hold_path}/pulled")
+    koha.clear_queue()
+    koha.set_response("GET", "/biblios/7/checkouts", status)
+
+    assert fetch_row_state(staff_client) == expected
+
+
 def test_late_pulled_mark_on_unneeded_copy_lists_it_as_cancelled(staff_client, koha, hold_path):
     koha.clear_queue(**KOHA_STATES["other copy trapped"])
     fetch_holds(staff_client)

@@ -6,15 +6,23 @@ import pytest
 from stackhand import errors
 from stackhand.library_systems.base import InterruptedWrite
 from stackhand.schemas.items import ItemStatus
+from stackhand.services.idempotency_keys import LEASE_DURATION
 from tests.library_systems.koha.payloads import (
     BARCODE,
     CARD_NUMBER,
     CHECKOUT_DATE,
+    LOST,
     PATRON_ID,
     build_checkout,
+    build_item,
     build_items,
     build_staff_page,
 )
+
+
+def post_loan(staff_client):
+    body = {"patronBarcode": CARD_NUMBER, "itemBarcode": BARCODE, "branchId": "CPL"}
+    return staff_client.post("/loans", json=body, headers={"Idempotency-Key": "key-1"})
 
 
 def refuse_checkout(koha, blockers, confirms):
@@ -27,6 +35,12 @@ def test_loan_has_due_date_from_koha(system):
     loan = system.create_loan(CARD_NUMBER, BARCODE, "CPL")
 
     assert loan.due_at == datetime(2027, 1, 31, 4, 59, tzinfo=UTC)
+
+
+def test_lent_item_is_checked_out_and_no_longer_lost(system, koha):
+    koha.set_items(build_item(lost_status=LOST))
+
+    assert system.create_loan(CARD_NUMBER, BARCODE, "CPL").item.status == "checkedOut"
 
 
 def test_branch_is_selected_before_checkout(system, koha):
@@ -113,18 +127,27 @@ def test_retry_does_not_report_older_loan_as_new(system, koha):
         system.create_loan(CARD_NUMBER, BARCODE, "CPL", interrupted_write)
 
 
-def test_request_repeated_after_timeout_returns_loan_of_first_write(staff_client, koha):
-    request = {
-        "json": {"patronBarcode": CARD_NUMBER, "itemBarcode": BARCODE, "branchId": "CPL"},
-        "headers": {"Idempotency-Key": "key-1"},
-    }
+def test_request_repeated_after_timeout_returns_loan_of_first_write(
+    staff_client, koha, advance_clock
+):
     koha.router.post("/api/v1/checkouts").mock(side_effect=httpx.ReadTimeout)
-    assert staff_client.post("/loans", **request).status_code == 504
-    koha.set_circulation(checkout=build_checkout(checkout_date=datetime.now(UTC).isoformat()))
+    assert post_loan(staff_client).status_code == 504
+    advance_clock(LEASE_DURATION)
+    lagging_koha_time = datetime.now(UTC) - timedelta(hours=1)
+    koha.set_circulation(checkout=build_checkout(checkout_date=lagging_koha_time.isoformat()))
 
-    response = staff_client.post("/loans", **request)
+    response = post_loan(staff_client)
 
     assert response.status_code == 201
+    assert koha.list_writes().count("checkouts") == 1
+
+
+def test_immediate_retry_does_not_overlap_timed_out_write(staff_client, koha, monkeypatch):
+    monkeypatch.setattr("stackhand.services.idempotency.CONCURRENT_REPEAT_TIMEOUT_SECONDS", 0.5)
+    koha.router.post("/api/v1/checkouts").mock(side_effect=httpx.ReadTimeout)
+    post_loan(staff_client)
+
+    assert post_loan(staff_client).status_code == 504
     assert koha.list_writes().count("checkouts") == 1
 
 

@@ -1,13 +1,16 @@
+import secrets
 from datetime import timedelta
 
 import httpx
 import pytest
+from pydantic import SecretStr
 from sqlmodel import select
 
 from stackhand import errors
 from stackhand.library_systems.koha.queue_entries import RETENTION
 from stackhand.library_systems.koha.tables import QueueEntryRow
 from stackhand.schemas.holds import HoldPlacement
+from stackhand.settings import get_settings
 from tests.library_systems.koha.koha_mock import build_list_response
 from tests.library_systems.koha.payloads import (
     BARCODE,
@@ -76,6 +79,12 @@ def test_retry_after_timeout_reads_only_remaining_items(create_system, koha):
     koha.set_item_results([build_item(101)], [])
 
     assert len(create_system().list_holds_to_pull("CPL")) == 101
+
+
+def test_hold_is_listed_once_after_secret_key_change(system, hold, monkeypatch):
+    monkeypatch.setattr(get_settings(), "secret_key", SecretStr(secrets.token_urlsafe(32)))
+
+    assert [new_hold.item for new_hold in system.list_holds_to_pull("CPL")] == [hold.item]
 
 
 def test_pull_list_rejects_unknown_branch(system):

@@ -6,34 +6,29 @@ from collections.abc import Mapping
 from stackhand.library_systems.builtin.derived_columns import RecordDescription
 from stackhand.library_systems.builtin.importers.errors import InvalidRowError
 from stackhand.library_systems.builtin.importers.terms import find_format
+from stackhand.library_systems.rules import strip_trailing_separator
 from stackhand.schemas.items import ItemFormat
 
 _YEAR = re.compile(r"(?<!\d)\d{4}(?!\d)")
 _ISBN = re.compile(r"\b(\d{13}|\d{9}[\dX])\b|^\d{8,9}$")
-# Catalogers end a value with the separator of the next one: `The book of tea /`.
-_TRAILING_SEPARATOR = re.compile(r"( [/:;=]|,)$")
 
 
 def merge_description(
     cells: Mapping[str, str], stored: RecordDescription | None
 ) -> RecordDescription:
-    title = _strip_separator(cells["title"])
+    title = strip_trailing_separator(cells["title"])
     if not title:
         raise InvalidRowError("column 'title' is empty")
     stored = stored or RecordDescription(title)
     year_text = cells.get("publication_year")
     return RecordDescription(
         title=title,
-        author=_strip_separator(cells.get("author", stored.author)),
+        author=strip_trailing_separator(cells.get("author", stored.author)),
         format=_parse_format(cells["format"]) if cells.get("format") else stored.format,
         isbn=_parse_isbn(cells["isbn"]) if "isbn" in cells else stored.isbn,
-        publisher=_strip_separator(cells.get("publisher", stored.publisher or "")) or None,
+        publisher=strip_trailing_separator(cells.get("publisher", stored.publisher or "")) or None,
         publication_year=stored.publication_year if year_text is None else _parse_year(year_text),
     )
-
-
-def _strip_separator(text: str) -> str:
-    return _TRAILING_SEPARATOR.sub("", text)
 
 
 def _parse_format(text: str) -> ItemFormat:

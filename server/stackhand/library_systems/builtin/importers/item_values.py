@@ -12,9 +12,8 @@ from stackhand.library_systems.builtin.importers.descriptions import merge_descr
 from stackhand.library_systems.builtin.importers.errors import InvalidRowError
 from stackhand.library_systems.builtin.importers.locations import LocationRegistry
 from stackhand.library_systems.builtin.importers.terms import find_scheme, find_status
+from stackhand.library_systems.rules import UNASSIGNED_LOCATION
 from stackhand.schemas.items import ItemStatus
-
-_UNASSIGNED_LOCATION = "Unassigned"
 
 
 class Placement(NamedTuple):
@@ -92,8 +91,8 @@ def _merge_placement(
 
     # A location belongs to one branch, so an item that changes its branch keeps none.
     if stored is None or stored.branch_id != branch_id:
-        stored = Placement(branch_id, _UNASSIGNED_LOCATION, None)
-    permanent = cells.get("location", stored.permanent_location) or _UNASSIGNED_LOCATION
+        stored = Placement(branch_id, UNASSIGNED_LOCATION, None)
+    permanent = cells.get("location", stored.permanent_location) or UNASSIGNED_LOCATION
     temporary = cells.get("temporary_location", stored.temporary_location)
     return Placement(
         branch_id,
