@@ -121,11 +121,11 @@ it('keeps a failure visible after the next scan', async () => {
   expect(screen.getByText('Barcode not found in catalog')).toBeVisible();
 });
 
-it('lists earlier failures on Review', async () => {
+it('expands the earlier failures', async () => {
   await renderTask('Check In');
   await submitBarcodes('first-unknown', 'second-unknown');
 
-  await pressButton('Review');
+  await pressButton('1 earlier alert');
 
   expect(screen.getByText('first-unknown')).toBeVisible();
 });

@@ -7,7 +7,8 @@ it.each([
     {callNumber: 'BF441 .K238', volume: 'v.2', copyNumber: 'c.3'},
     ['BF', '441', '.K238', 'v.2', 'c.3'],
   ],
-  [{callNumber: '823.8 DIC'}, ['823.8', 'DIC']],
+  [{callNumber: 'Folio PR3403.A1'}, ['Folio', 'PR', '3403', '.A1']],
+  [{callNumber: '823.8 D55'}, ['823.8', 'D55']],
   [{callNumber: ''}, []],
 ])('getSpineLabelLines splits %j', (fields, expectedLines) => {
   expect(getSpineLabelLines(buildItem('1', fields))).toEqual(expectedLines);

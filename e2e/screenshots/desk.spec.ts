@@ -26,6 +26,9 @@ test('check in', async ({page}) => {
     page,
     ...labels.map(label => getSampleBarcode('CheckIn', label)),
   );
+  await captureState(page, 'check-in-earlier-alerts', '6 checked in');
+  await pressButton(page, 'Dismiss');
+  await pressButton(page, 'Dismiss');
   await captureState(page, 'check-in', '6 checked in');
   await pressButton(page, '6 checked in');
   await selectOption(page, 'Call number');

@@ -1,4 +1,5 @@
 import {
+  getCount,
   openTab,
   pressButton,
   startInventory,
@@ -15,11 +16,13 @@ test('home', async ({page}) => {
     page,
     getSampleBarcode('ShelfReadingStart', 'Literature'),
   );
-  for (let markIndex = 0; markIndex < 5; markIndex += 1) {
+  for (let markCount = 1; markCount <= 20; markCount += 1) {
     await page
-      .getByRole('radio', {name: /^Present/, checked: false})
-      .first()
+      .getByText(/^Next · /)
+      .locator('../..')
+      .getByRole('radio', {name: /^Present/})
       .click();
+    await getCount(page, `Present: ${markCount}`).waitFor();
   }
   await pressButton(page, 'Back');
   await captureState(page, 'home', 'All synced');

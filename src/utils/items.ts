@@ -1,6 +1,6 @@
 import type {Item} from '../types/api';
 
-const LC_CLASS = /^([A-Z]{1,3})(\d+(?:\.\d+)?)(.*)$/;
+const PREFIX_AND_LC_CLASS = /^(\D*[A-Z])(\d+(?:\.\d+)?)/;
 
 export function getEffectiveLocation(item: Item): string {
   return item.temporaryLocation ?? item.permanentLocation;
@@ -22,7 +22,8 @@ export function formatCallNumber(item: Item): string {
 
 /** Splits a call number as a spine label does: `QA76.73.C15 K47` is QA, 76.73, .C15, K47. */
 export function getSpineLabelLines(item: Item): string[] {
-  const [firstWord = '', ...otherWords] = formatCallNumber(item).split(/\s+/);
-  const classLines = LC_CLASS.exec(firstWord)?.slice(1) ?? [firstWord];
-  return [...classLines, ...otherWords].filter(Boolean);
+  return formatCallNumber(item)
+    .replace(PREFIX_AND_LC_CLASS, '$1 $2 ')
+    .split(/\s+/)
+    .filter(Boolean);
 }

@@ -26,7 +26,11 @@ export function CountRow({counts}: Props): ReactNode {
             isCentered>
             {formatNumber(count)}
           </Text>
-          <Text variant="caption" color="secondaryText" isCentered>
+          <Text
+            variant="caption"
+            color="secondaryText"
+            maxFontSizeMultiplier={1.3}
+            isCentered>
             {label}
           </Text>
         </View>

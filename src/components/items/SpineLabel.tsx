@@ -19,7 +19,7 @@ export function SpineLabel({item}: {item: Item}): ReactNode {
         style={styles.label}>
         <Text
           variant="callNumber"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={1.15}
           style={styles.text}>
           {lines.join('\n')}
         </Text>

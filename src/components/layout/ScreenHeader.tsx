@@ -13,7 +13,7 @@ import {FocusedStatusBar} from './FocusedStatusBar';
 
 export const HEADER_HEIGHT = 56;
 /** Bars do not scroll, so their text grows less than content does. */
-export const MAX_BAR_FONT_SCALE = 1.4;
+export const MAX_BAR_FONT_SCALE = 1.2;
 
 export type ScreenHeaderProps = {
   title: string;

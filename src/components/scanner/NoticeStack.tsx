@@ -1,6 +1,6 @@
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Notice, type NoticeProps} from '../ui/Notice';
+import {Notice, NoticeLink, type NoticeProps} from '../ui/Notice';
 import {ScanResult} from './ScanResult';
 
 type Props = {notices: (NoticeProps & {id: string})[]};
@@ -9,30 +9,21 @@ type Props = {notices: (NoticeProps & {id: string})[]};
 export function NoticeStack({notices}: Props): ReactNode {
   const {t} = useTranslation();
   const [expandedNoticeId, setExpandedNoticeId] = useState<string>();
-  const [firstNotice] = notices;
-  if (!firstNotice) {
-    return null;
-  }
   const visibleNotices =
-    firstNotice.id === expandedNoticeId ? notices : [firstNotice];
+    notices[0]?.id === expandedNoticeId ? notices : notices.slice(0, 1);
   const hiddenCount = notices.length - visibleNotices.length;
-  return (
-    <>
-      {visibleNotices.map(({id, ...notice}) => (
-        <ScanResult key={id}>
-          <Notice {...notice} />
-        </ScanResult>
-      ))}
-      {hiddenCount > 0 && (
-        <Notice
-          tone="neutral"
-          message={t('scanner.moreAlerts', {count: hiddenCount})}
-          action={{
-            label: t('sync.review'),
-            onPress: () => setExpandedNoticeId(firstNotice.id),
-          }}
-        />
-      )}
-    </>
-  );
+  return visibleNotices.map(({id, ...notice}) => (
+    <ScanResult key={id}>
+      <Notice {...notice}>
+        {hiddenCount > 0 && (
+          <NoticeLink
+            tone={notice.tone}
+            label={`+${hiddenCount}`}
+            accessibleName={t('scanner.moreAlerts', {count: hiddenCount})}
+            onPress={() => setExpandedNoticeId(id)}
+          />
+        )}
+      </Notice>
+    </ScanResult>
+  ));
 }

@@ -6,9 +6,10 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
+import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {type ForegroundColor, spacing} from '../../theme';
 import {Icon} from './Icon';
-import {Column} from './Stack';
+import {Column, Row} from './Stack';
 import {Text, type TextVariant} from './Text';
 import {Touchable} from './Touchable';
 
@@ -42,21 +43,32 @@ export function ListRow({
   children,
   ...accessibilityProps
 }: ListRowProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
+  const maxLineCount = isTextLarge ? undefined : 3;
   const content = (
     <>
       {leading}
       <Column gap="xs" isExpanded style={styles.text}>
-        <Text variant={titleVariant} color={titleColor} numberOfLines={3}>
+        <Text
+          variant={titleVariant}
+          color={titleColor}
+          numberOfLines={
+            titleVariant === 'callNumber' ? undefined : maxLineCount
+          }>
           {title}
         </Text>
         {detail ? (
-          <Text variant="detail" color="secondaryText" numberOfLines={3}>
+          <Text
+            variant="detail"
+            color="secondaryText"
+            numberOfLines={maxLineCount}>
             {detail}
           </Text>
         ) : null}
         {children}
+        {isTextLarge && trailing && <Row>{trailing}</Row>}
       </Column>
-      {trailing}
+      {!isTextLarge && trailing}
       {hasChevron && <Icon name="chevron-right" />}
     </>
   );

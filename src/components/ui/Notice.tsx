@@ -1,24 +1,48 @@
 import {useTheme} from '@rneui/themed';
-import type {ReactNode} from 'react';
+import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {radius, spacing, type Tone} from '../../theme';
 import {Icon, type IconName} from './Icon';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
+type Action = {label: string; onPress: () => void};
+
 export type NoticeProps = {
   tone: Tone;
   message: string;
   detail?: string | null;
   icon?: IconName;
-  action?: {label: string; onPress: () => void};
+  action?: Action;
   onDismiss?: () => void;
 };
 
-/** An inline message. Screen readers announce outcomes, but not `info` and `neutral` statuses. */
+export function NoticeLink({
+  tone,
+  label,
+  accessibleName,
+  onPress,
+}: Action & {tone: Tone; accessibleName?: string}): ReactNode {
+  return (
+    <Touchable
+      aria-label={accessibleName}
+      onPress={() => onPress()}
+      style={styles.link}>
+      <Text variant="label" color={tone} isCentered style={styles.linkLabel}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/**
+ * An inline message. `children` are further links. Screen readers announce outcomes, but not
+ * `info` and `neutral` statuses.
+ */
 export function Notice({
   tone,
   message,
@@ -26,36 +50,34 @@ export function Notice({
   icon = 'alert-circle-outline',
   action,
   onDismiss,
-}: NoticeProps): ReactNode {
+  children,
+}: PropsWithChildren<NoticeProps>): ReactNode {
   const {t} = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const backgroundColor = useTheme().theme.colors.tones[tone].surface;
   useAnnouncement(tone === 'info' || tone === 'neutral' ? undefined : message);
   return (
-    <View style={[styles.notice, {backgroundColor}]}>
+    <View style={[styles.row, styles.notice, {backgroundColor}]}>
       <Icon name={icon} size={20} color={tone} />
-      <View accessible style={styles.text}>
-        <Text variant="label" color={tone}>
-          {message}
-        </Text>
-        {detail ? (
-          <Text variant="caption" color={tone} numberOfLines={3}>
-            {detail}
+      <View style={[styles.content, !isTextLarge && styles.row]}>
+        <View accessible style={styles.text}>
+          <Text variant="label" color={tone}>
+            {message}
           </Text>
-        ) : null}
+          {detail ? (
+            <Text
+              variant="caption"
+              color={tone}
+              numberOfLines={isTextLarge ? undefined : 3}>
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        <View style={styles.row}>
+          {action && <NoticeLink tone={tone} {...action} />}
+          {children}
+        </View>
       </View>
-      {action && (
-        <Touchable
-          onPress={() => action.onPress()}
-          style={!onDismiss && styles.lastAction}>
-          <Text
-            variant="label"
-            color={tone}
-            isCentered
-            style={styles.actionLabel}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
       {onDismiss && (
         <IconButton
           icon="close"
@@ -70,14 +92,15 @@ export function Notice({
 }
 
 const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center'},
   notice: {
-    flexDirection: 'row',
-    alignItems: 'center',
     minHeight: 40,
     borderRadius: radius.button,
     paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
   },
-  text: {flex: 1, gap: 2, padding: spacing.sm},
-  lastAction: {paddingRight: spacing.md},
-  actionLabel: {fontWeight: '700', textDecorationLine: 'underline'},
+  content: {flex: 1},
+  text: {flexGrow: 1, flexShrink: 1, gap: 2, padding: spacing.sm},
+  link: {paddingHorizontal: spacing.sm},
+  linkLabel: {fontWeight: '700', textDecorationLine: 'underline'},
 });

@@ -1,7 +1,7 @@
 import {makeStyles} from '@rneui/themed';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {type Task, TASK_APPEARANCES} from '../../../components/appearances';
 import {Avatar} from '../../../components/ui/Avatar';
 import {Card} from '../../../components/ui/Card';
@@ -9,10 +9,9 @@ import {Section} from '../../../components/ui/Section';
 import {Row} from '../../../components/ui/Stack';
 import {Text} from '../../../components/ui/Text';
 import {Touchable} from '../../../components/ui/Touchable';
+import {useIsTextLarge} from '../../../hooks/useIsTextLarge';
 import {radius} from '../../../theme';
 import {splitIntoChunks} from '../../../utils/arrays';
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 export type Tile = {task: Task; count?: number; onPress: () => void};
 
@@ -52,8 +51,7 @@ export function TileSection({
   tiles: Tile[];
 }): ReactNode {
   const styles = useStyles();
-  const columnCount =
-    useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2;
+  const columnCount = useIsTextLarge() ? 1 : 2;
   return (
     tiles.length > 0 && (
       <Section title={title}>

@@ -96,7 +96,7 @@ export function ExceptionModal({
   );
 }
 
-const useStyles = makeStyles(({colors}) => ({
+const useStyles = makeStyles(({colors, spacing}) => ({
   card: {
     flexShrink: 1,
     overflow: 'hidden',
@@ -104,5 +104,5 @@ const useStyles = makeStyles(({colors}) => ({
     backgroundColor: colors.card,
   },
   section: {padding: 20},
-  footer: {paddingTop: 0},
+  footer: {paddingTop: spacing.xs},
 }));

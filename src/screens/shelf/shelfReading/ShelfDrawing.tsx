@@ -54,7 +54,7 @@ const useStyles = makeStyles(({colors, spacing}) => ({
     borderTopRightRadius: radius.badge,
     backgroundColor: colors.tones.neutral.chart,
   },
-  distantSpine: {width: 24, height: 96},
+  distantSpine: {flexGrow: 1, maxWidth: 24, height: 96, padding: 0},
   nextSpine: {paddingTop: 32},
   scannedSpine: {
     marginBottom: spacing.lg,
