@@ -1,5 +1,6 @@
 """Loads the items that a batch of rows may update."""
 
+from operator import itemgetter
 from typing import NamedTuple
 from uuid import UUID
 
@@ -19,6 +20,10 @@ _SELECT_ITEMS = text("""
     FROM item JOIN catalog_record AS record ON record.id = item.catalog_record_id
     WHERE item.institution_id = :institution_id AND item.barcode = ANY(:barcodes)
 """)
+_get_description_values = itemgetter(*RecordDescription._fields)
+_get_call_number_values = itemgetter(*CallNumberColumns._fields)
+_get_placement_values = itemgetter(*Placement._fields)
+_get_imported_placement_values = itemgetter(*(f"imported_{field}" for field in Placement._fields))
 
 
 class StoredItem(NamedTuple):
@@ -41,17 +46,20 @@ def load_stored_items(
 
 
 def _build_stored_item(row: RowMapping) -> StoredItem:
-    description = RecordDescription(*(row[field] for field in RecordDescription._fields))
-    call_number_columns = CallNumberColumns(*(row[field] for field in CallNumberColumns._fields))
-
-    def build_values(prefix: str) -> ItemValues:
-        placement = Placement(*(row[prefix + field] for field in Placement._fields))
-        return ItemValues(description, call_number_columns, placement, row[prefix + "status"])
-
-    values = build_values(prefix="")
+    values = ItemValues(
+        RecordDescription(*_get_description_values(row)),
+        CallNumberColumns(*_get_call_number_values(row)),
+        Placement(*_get_placement_values(row)),
+        row["status"],
+    )
+    imported_values = values
+    if row["imported_status"] is not None:
+        imported_values = values._replace(
+            placement=Placement(*_get_imported_placement_values(row)), status=row["imported_status"]
+        )
     return StoredItem(
         values=values,
-        imported_values=build_values(prefix="imported_") if row["imported_status"] else values,
+        imported_values=imported_values,
         catalog_record_id=row["catalog_record_id"],
         is_circulating=row["is_circulating"],
         row_version=row["row_version"],
