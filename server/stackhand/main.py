@@ -1,6 +1,7 @@
 """The ASGI application and its server."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -61,6 +62,8 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     configure_logging()
     app.state.session_limiter = SessionLimiter()
     app.state.notification_listener = NotificationListener(get_settings().database_url)
+    # Otherwise each full garbage collection stalls a request while it scans all imported modules.
+    gc.freeze()
     async with asyncio.TaskGroup() as task_group:
         listener_task = task_group.create_task(app.state.notification_listener.listen_forever())
         yield

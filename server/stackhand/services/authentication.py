@@ -3,7 +3,7 @@
 import logging
 from datetime import UTC, datetime, timedelta
 
-from sqlmodel import Session, col, select
+from sqlmodel import Session, bindparam, col, select
 
 from stackhand.encryption import decrypt_text, encrypt_text
 from stackhand.errors import InstitutionNotActivatedError, StackhandError, TokenInvalidError
@@ -18,6 +18,13 @@ from stackhand.services.staff_sessions import revoke_staff_session
 from stackhand.services.tokens import decode_token, encode_token
 
 STAFF_SESSION_LIFETIME = timedelta(hours=10)
+
+_SELECT_STAFF_SESSION = (
+    select(StaffSessionRow, InstitutionRow)
+    .join(InstitutionRow)
+    .where(StaffSessionRow.id == bindparam("staff_session_id"))
+    .where(col(InstitutionRow.activated_at).is_not(None))
+)
 
 logger = logging.getLogger(__name__)
 
@@ -48,13 +55,8 @@ def sign_in(session: Session, request: SignInRequest, client_address: str) -> St
 
 def authenticate_token(session: Session, token: str) -> StaffContext:
     """Return the context of the token's user; raise TokenInvalidError or TokenExpiredError."""
-    statement = (
-        select(StaffSessionRow, InstitutionRow)
-        .join(InstitutionRow)
-        .where(StaffSessionRow.id == decode_token(token))
-        .where(col(InstitutionRow.activated_at).is_not(None))
-    )
-    row = session.exec(statement).first()
+    parameters = {"staff_session_id": decode_token(token)}
+    row = session.exec(_SELECT_STAFF_SESSION, params=parameters).first()
     if row is None:
         raise TokenInvalidError("The token has been revoked")
     staff_session, institution = row

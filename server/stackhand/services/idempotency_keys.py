@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 
+from sqlalchemy import Update
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select, update
 
@@ -14,8 +15,12 @@ from stackhand.schemas.base import Schema
 from stackhand.schemas.items import ItemStatus
 from stackhand.services.context import StaffContext
 
-# Longer than any call to a remote library system. A lease expires only if its process died.
+# The time that a remote write is given to finish after its request timed out or its process died.
 LEASE_DURATION = timedelta(seconds=30)
+
+_INSERT_KEY = (
+    insert(IdempotencyKeyRow).on_conflict_do_nothing().returning(col(IdempotencyKeyRow.key))
+)
 
 
 @dataclass(frozen=True)
@@ -37,7 +42,6 @@ class IdempotencyKey:
             "user_id": context.staff_session.user_id,
             "key": key,
         }
-        self._update = update(IdempotencyKeyRow).filter_by(**self._primary_key)
 
     def find_outcome(self) -> Outcome | None:
         """Return the stored outcome; raise IdempotencyKeyReusedError if the request differs."""
@@ -67,7 +71,8 @@ class IdempotencyKey:
         """Take over from an attempt that ended without an outcome, if there is one."""
         now = datetime.now(UTC)
         statement = (
-            self._update.filter_by(request_hash=self._request_hash)
+            self._build_update()
+            .filter_by(request_hash=self._request_hash)
             .where(col(IdempotencyKeyRow.locked_until) <= now)
             .values(locked_until=now + LEASE_DURATION)
             .returning(col(IdempotencyKeyRow.created_at), col(IdempotencyKeyRow.prior_item_status))
@@ -76,21 +81,19 @@ class IdempotencyKey:
         return InterruptedWrite(row.created_at, row.prior_item_status) if row else None
 
     def expire_lease(self) -> None:
-        statement = self._update.filter_by(response_status=None)
+        statement = self._build_update().filter_by(response_status=None)
         self._session.exec(statement.values(locked_until=IdempotencyKeyRow.created_at))
 
     def store_outcome(self, outcome: Outcome) -> None:
-        statement = self._update.values(
+        statement = self._build_update().values(
             response_status=outcome.status, response_body=outcome.json_body, locked_until=None
         )
         self._session.exec(statement)
 
+    def _build_update(self) -> Update:
+        return update(IdempotencyKeyRow).filter_by(**self._primary_key)
+
     def _insert(self, **values: object) -> bool:
-        statement = (
-            insert(IdempotencyKeyRow)
-            .values(request_hash=self._request_hash, created_at=datetime.now(UTC))
-            .values(**self._primary_key, **values)
-            .on_conflict_do_nothing()
-            .returning(col(IdempotencyKeyRow.key))
-        )
-        return self._session.exec(statement).first() is not None
+        values |= {"request_hash": self._request_hash, "created_at": datetime.now(UTC)}
+        result = self._session.connection().execute(_INSERT_KEY, values | self._primary_key)
+        return result.first() is not None

@@ -3,8 +3,8 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import Session, col, select, update
+from pydantic_core import to_json
+from sqlmodel import Session, any_, col, select, text, update
 
 from stackhand.models.scan import ScanRow
 from stackhand.models.work_session import WorkSessionRow
@@ -14,6 +14,12 @@ from stackhand.services.scan_evaluation import evaluate_scans
 from stackhand.services.work_sessions import get_work_session, get_writable_work_session
 
 SCAN_PAGE_SIZE = 1000
+
+# The driver binds one JSON array several times faster than a parameter for each cell.
+_INSERT_SCANS = text("""
+    INSERT INTO scan SELECT * FROM json_populate_recordset(NULL::scan, :rows)
+    ON CONFLICT DO NOTHING RETURNING id
+""")
 
 
 def record_scans(context: StaffContext, session_id: UUID, batch: ScanBatch) -> ScanBatchResult:
@@ -51,7 +57,7 @@ def _load_entries(
     session: Session, session_id: UUID, scan_ids: Iterable[UUID]
 ) -> dict[UUID, ScanEntry]:
     statement = select(ScanRow).filter_by(session_id=session_id)
-    rows = session.exec(statement.where(col(ScanRow.id).in_(list(scan_ids))))
+    rows = session.exec(statement.where(col(ScanRow.id) == any_(list(scan_ids))))
     return {row.id: ScanEntry.model_validate(row) for row in rows}
 
 
@@ -61,15 +67,11 @@ def _insert_entries(
     """Append `entries` and return them as stored: where a request raced, the first one's."""
     first_sequence_number = _allocate_sequence_numbers(session, session_id, len(entries))
     rows = [
-        {
-            **vars(entry),
-            "item": entry.item.model_dump(mode="json") if entry.item else None,
-            "sequence_number": sequence_number,
-        }
+        {**vars(entry), "sequence_number": sequence_number}
         for sequence_number, entry in enumerate(entries, first_sequence_number)
     ]
-    statement = insert(ScanRow).on_conflict_do_nothing().returning(col(ScanRow.id))
-    inserted_ids = set(session.connection().scalars(statement, rows))
+    parameters = {"rows": to_json(rows, by_alias=False).decode()}
+    inserted_ids = set(session.connection().scalars(_INSERT_SCANS, parameters))
     stored_entries = {entry.id: entry for entry in entries}
     if raced_ids := stored_entries.keys() - inserted_ids:
         stored_entries |= _load_entries(session, session_id, raced_ids)

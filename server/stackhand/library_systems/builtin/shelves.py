@@ -33,7 +33,13 @@ _IS_IN_LOCATION = and_(
     func.coalesce(ItemRow.temporary_location, ItemRow.permanent_location) == bindparam("location"),
 )
 _HAS_PERMANENT_LOCATION = col(ItemRow.permanent_location) == bindparam("location")
-_IS_RELOCATED_FROM_LOCATION = and_(_IS_IN_BRANCH, _HAS_PERMANENT_LOCATION, IS_RELOCATED_ITEM)
+_IS_RELOCATED_FROM_LOCATION = and_(
+    _IS_IN_BRANCH,
+    _HAS_PERMANENT_LOCATION,
+    IS_RELOCATED_ITEM,
+    # Redundant, but without it the planner estimates that nearly every item is relocated.
+    col(ItemRow.temporary_location).is_not(None),
+)
 _IS_AVAILABLE = col(ItemRow.status) == ItemStatus.AVAILABLE
 
 _SELECT_FOLLOWING = (
@@ -59,7 +65,7 @@ _COUNT_IN_BRANCH = select(func.count()).where(_IS_IN_BRANCH)
 # Three disjoint ranges of `ix_item_locations` and `ix_item_relocated_shelf_order`.
 _COUNT_LOCATION_ITEMS = union_all(
     _COUNT_IN_BRANCH.where(_HAS_PERMANENT_LOCATION, col(ItemRow.temporary_location).is_(None)),
-    _COUNT_IN_BRANCH.where(_HAS_PERMANENT_LOCATION, IS_RELOCATED_ITEM),
+    select(func.count()).where(_IS_RELOCATED_FROM_LOCATION),
     _COUNT_IN_BRANCH.where(col(ItemRow.temporary_location) == bindparam("location")),
 )
 
