@@ -58,3 +58,19 @@ it('says that search needs a connection', async () => {
 
   expect(screen.getByText('Search needs a connection')).toBeVisible();
 });
+
+it('sends only the latest text after a slow search', async () => {
+  const {server} = await renderTask('Catalog Search');
+  server.latencyMs = 1_000;
+
+  for (const text of ['T', 'Ti', 'Title 3']) {
+    typeQuery(text);
+    await advanceTime(300);
+  }
+
+  expect(await screen.findByText('1 result')).toBeVisible();
+  expect(server.listRequests(/catalog/).map(({params}) => params.q)).toEqual([
+    'T',
+    'Title 3',
+  ]);
+});

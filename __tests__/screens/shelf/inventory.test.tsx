@@ -114,5 +114,5 @@ it('accepts scans while the item list cannot be downloaded', async () => {
 it('says when holds are not checked', async () => {
   await renderInventory({staffSession: {detectsHolds: false}});
 
-  expect(screen.getByText(/^Holds are not checked/)).toBeVisible();
+  expect(screen.getByText(/^Some holds are not checked/)).toBeVisible();
 });

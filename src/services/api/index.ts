@@ -87,11 +87,12 @@ export class Api {
     return this.sendRequest('GET', '/shelf-list', {params});
   }
 
-  searchCatalog(
-    params: {q: string; format: Schemas.ItemFormat | null; cursor: Cursor},
-    signal: AbortSignal,
-  ): Promise<Schemas.CatalogPage> {
-    return this.sendRequest('GET', '/catalog', {params, signal});
+  searchCatalog(params: {
+    q: string;
+    format: Schemas.ItemFormat | null;
+    cursor: Cursor;
+  }): Promise<Schemas.CatalogPage> {
+    return this.sendRequest('GET', '/catalog', {params});
   }
 
   getCatalogRecord(recordId: string): Promise<Schemas.CatalogRecordDetail> {

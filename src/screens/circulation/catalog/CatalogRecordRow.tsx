@@ -9,10 +9,19 @@ import {Text} from '../../../components/ui/Text';
 import {useBranches} from '../../../context/BranchContext';
 import type {CatalogRecord} from '../../../types/api';
 
+const MAX_BRANCH_BADGE_COUNT = 3;
+
 export function CatalogRecordRow({record}: {record: CatalogRecord}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {getBranch} = useBranches();
+  const {getBranch, selectedBranch} = useBranches();
+  const availability = [...record.availability].sort(
+    (left, right) =>
+      Number(right.branchId === selectedBranch.id) -
+        Number(left.branchId === selectedBranch.id) ||
+      right.availableCount - left.availableCount,
+  );
+  const hiddenBranchCount = availability.length - MAX_BRANCH_BADGE_COUNT;
   return (
     <ListRow
       title={record.title}
@@ -26,14 +35,17 @@ export function CatalogRecordRow({record}: {record: CatalogRecord}): ReactNode {
         <Text variant="callNumber">{record.callNumber}</Text>
       )}
       <BadgeRow>
-        {record.availability.map(({branchId, availableCount, totalCount}) => (
-          <Badge
-            key={branchId}
-            label={`${getBranch(branchId).name} ${t('common.countOfTotal', {done: availableCount, total: totalCount})}`}
-            tone={availableCount > 0 ? 'success' : 'neutral'}
-            icon={availableCount > 0 ? 'check' : undefined}
-          />
-        ))}
+        {availability
+          .slice(0, MAX_BRANCH_BADGE_COUNT)
+          .map(({branchId, availableCount, totalCount}) => (
+            <Badge
+              key={branchId}
+              label={`${getBranch(branchId).name} ${t('common.countOfTotal', {done: availableCount, total: totalCount})}`}
+              tone={availableCount > 0 ? 'success' : 'neutral'}
+              icon={availableCount > 0 ? 'check' : undefined}
+            />
+          ))}
+        {hiddenBranchCount > 0 && <Badge label={`+${hiddenBranchCount}`} />}
       </BadgeRow>
     </ListRow>
   );

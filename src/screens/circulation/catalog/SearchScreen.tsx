@@ -1,4 +1,3 @@
-import {keepPreviousData, useInfiniteQuery} from '@tanstack/react-query';
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -18,7 +17,7 @@ import {
   SearchField,
 } from '../../../components/ui/SearchField';
 import {Column} from '../../../components/ui/Stack';
-import {useApi} from '../../../context/StaffSessionContext';
+import {useCatalogSearch} from '../../../hooks/useCatalogSearch';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {spacing} from '../../../theme';
 import type {ItemFormat} from '../../../types/api';
@@ -37,17 +36,8 @@ function SearchResults({
   onClearFormat,
 }: ResultsProps): ReactNode {
   const {t} = useTranslation();
-  const api = useApi();
   const isOnline = useIsOnline();
-  const query = useInfiniteQuery({
-    queryKey: ['catalogSearches', queryText, format],
-    queryFn: ({pageParam, signal}) =>
-      api.searchCatalog({q: queryText, format, cursor: pageParam}, signal),
-    initialPageParam: null as string | null,
-    getNextPageParam: page => page.nextCursor,
-    enabled: queryText !== '',
-    placeholderData: keepPreviousData,
-  });
+  const query = useCatalogSearch(queryText, format);
   const pages = query.data?.pages ?? [];
   const [firstPage] = pages;
 
