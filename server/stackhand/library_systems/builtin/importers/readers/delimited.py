@@ -1,6 +1,7 @@
 """Reads CSV, TSV and the OCLC WorldShare item inventory report."""
 
 import io
+import math
 import re
 from collections.abc import Iterator
 from itertools import islice
@@ -17,11 +18,9 @@ from stackhand.library_systems.builtin.importers.readers.table import (
 )
 
 _DELIMITERS = ",;\t|"
-# A single-byte encoding decodes almost any bytes, so a wrong guess would garble text silently.
-_DETECTABLE_ENCODINGS = ["utf_8", "utf_16"]
-_ENCODING_ADVICE = (
-    "save the file as UTF-8, or name its encoding with --encoding (cp1252 for Excel on Windows)"
-)
+# In order of preference: Windows-1252 decodes almost any bytes.
+_DETECTABLE_ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+_ENCODING_ADVICE = "save the file as UTF-8, or name its encoding with --encoding"
 # The `surrogateescape` error handler maps each undecodable byte to this range.
 _UNDECODABLE_BYTE = re.compile(r"[\udc80-\udcff]")
 _BYTE_ORDER_MARK = "\ufeff"
@@ -44,20 +43,31 @@ def read_delimited_cells(
 
 
 def _detect_encoding(file: BinaryIO) -> str:
-    first_line = file.readline()
+    """Return the encoding of the first line of `file` that is not ASCII."""
+    line = next((line for line in file if not line.isascii()), b"")
     # In UTF-16 the line can end inside a two-byte line feed, so pad it to an even length.
-    sample = first_line + b" " * (len(first_line) % 2)
-    match = charset_normalizer.from_bytes(sample, cp_isolation=_DETECTABLE_ENCODINGS).best()
-    if match is None:
-        raise ImportFileError(f"the file is not UTF-8 or UTF-16 text; {_ENCODING_ADVICE}")
-    return match.encoding
+    sample = line + b" " * (len(line) % 2)
+    # The library's threshold and ranking score prose, and misjudge catalog data.
+    matches = charset_normalizer.from_bytes(
+        sample, cp_isolation=_DETECTABLE_ENCODINGS, threshold=math.inf
+    )
+    if not matches:
+        raise ImportFileError(f"the file is not UTF-8, UTF-16 or Windows-1252; {_ENCODING_ADVICE}")
+    return min((match.encoding for match in matches), key=_DETECTABLE_ENCODINGS.index)
+
+
+def _is_garbled(line: str, encoding: str) -> bool:
+    """Return whether `line` has an undecodable byte, or is UTF-8 in a Windows-1252 file."""
+    if _UNDECODABLE_BYTE.search(line):
+        return True
+    return encoding == "cp1252" and "\ufffd" not in line.encode(encoding).decode(errors="replace")
 
 
 def _read_lines(text: TextIO) -> Iterator[str]:
     """Yield the lines of `text` from its start; raise ImportFileError at an undecodable one."""
     text.seek(0)
     for line_number, line in enumerate(text, start=1):
-        if not line.isascii() and _UNDECODABLE_BYTE.search(line):
+        if not line.isascii() and _is_garbled(line, text.encoding):
             raise ImportFileError(
                 f"line {line_number} is not valid {text.encoding}; correct it, {_ENCODING_ADVICE}"
             )

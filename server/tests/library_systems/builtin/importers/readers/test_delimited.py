@@ -22,6 +22,7 @@ VARIATIONS = {
     "repeated header": CLEAN + HEADER,
     "trailing delimiters": HEADER + ROW.replace("\n", ",,\n"),
     "UTF-8 with byte-order mark": CLEAN.encode("utf-8-sig"),
+    "Windows-1252": CLEAN.encode("cp1252"),
     "UTF-16 little-endian": f"\ufeff{CLEAN}".encode("utf-16-le"),
     "UTF-16 big-endian": f"\ufeff{CLEAN}".encode("utf-16-be"),
     "repeated header after byte-order mark": (CLEAN + HEADER).encode("utf-8-sig"),
@@ -38,7 +39,7 @@ def test_variation_imports_like_clean_file(run_import, system, content):
     assert system.get_item("007").title == TITLE
 
 
-@pytest.mark.parametrize("encoding", ["utf-8", "utf-16"])
+@pytest.mark.parametrize("encoding", ["utf-8", "utf-16", "cp1252"])
 def test_accents_after_megabytes_of_ascii_are_decoded(run_import, system, encoding):
     blank_rows = (" " * 999 + "\n") * 2500
 
@@ -67,6 +68,13 @@ def test_windows_1252_byte_in_utf_8_file_names_line(run_import, encoding):
     content = CLEAN.encode(encoding) + "2,Café,Main,Stacks\n".encode("cp1252")
 
     with pytest.raises(ImportFileError, match=r"line 3 is not valid utf_8.*--encoding"):
+        run_import(content)
+
+
+def test_utf_8_line_in_windows_1252_file_names_line(run_import):
+    content = CLEAN.encode("cp1252") + "2,Café,Main,Stacks\n".encode()
+
+    with pytest.raises(ImportFileError, match=r"line 3 is not valid cp1252.*--encoding"):
         run_import(content)
 
 
@@ -115,7 +123,6 @@ def test_worldshare_report_keeps_quotation_marks(run_import, system):
         (HEADER + '1,"Emma,Main,Stacks\n' + ROW, {}, "row 2: a cell has unbalanced quotation"),
         (HEADER + '1,"Emma,Main,Stacks\n2,12",Main,Stacks\n', {}, "row 2: quotation marks enclose"),
         (CLEAN.encode("utf-16")[:-1], {}, "not valid utf_16"),
-        (f"{TITLE}\n{CLEAN}".encode("cp1252"), {}, "not UTF-8 or UTF-16 text.*--encoding"),
         (CLEAN.encode("cp1252"), {"encoding": "utf-8"}, "not valid utf-8"),
         (HEADER.encode() + b"1,\x81\x8d,Main,Stacks\n", {}, "name its encoding with --encoding"),
         (CLEAN, {"encoding": "marc-8"}, "needs a MARC 21 file"),
