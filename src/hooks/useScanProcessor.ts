@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useEffectEvent, useState} from 'react';
+import {useCallback, useEffect, useEffectEvent, useRef, useState} from 'react';
 import {v4 as createUuid} from 'uuid';
 import {
   type AppError,
@@ -76,6 +76,7 @@ export function useScanProcessor(
   });
   const [didLastScanFail, setDidLastScanFail] = useState(false);
   const [idleAction, setIdleAction] = useState<() => void>();
+  const startedRequestRef = useRef<ScanRequest>(null);
   const currentRequest = isPaused ? undefined : requests[0];
 
   const processRequest = useEffectEvent(async (request: ScanRequest) => {
@@ -98,7 +99,9 @@ export function useScanProcessor(
   });
 
   useEffect(() => {
-    if (currentRequest) {
+    // A pause can begin and end while one request is being processed.
+    if (currentRequest && currentRequest !== startedRequestRef.current) {
+      startedRequestRef.current = currentRequest;
       processRequest(currentRequest);
     }
   }, [currentRequest]);

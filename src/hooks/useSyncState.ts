@@ -30,12 +30,12 @@ export function useDebouncedSyncState(): SyncServices {
     RENDER_DEBOUNCE_MS,
     {maxWait: MAX_RENDER_DELAY_MS},
   );
-  useEffect(
-    () =>
-      isFocused
-        ? services.changes.addListener(requestDebouncedRender)
-        : undefined,
-    [isFocused, services, requestDebouncedRender],
-  );
+  useEffect(() => {
+    if (isFocused) {
+      // The stores can have changed between the render and this effect.
+      requestDebouncedRender();
+      return services.changes.addListener(requestDebouncedRender);
+    }
+  }, [isFocused, services, requestDebouncedRender]);
   return services;
 }

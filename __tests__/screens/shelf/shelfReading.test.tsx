@@ -4,6 +4,7 @@ import {buildItem, buildItems} from '../../support/builders';
 import {FakeServer} from '../../support/FakeServer';
 import {HELD_ITEM} from '../../support/fixtures';
 import {
+  advanceTime,
   pressButton,
   renderTask,
   selectOption,
@@ -120,6 +121,18 @@ describe('scanning', () => {
     await pressButton('Continue from here');
 
     expect(await screen.findByLabelText('Present: 2')).toBeVisible();
+  });
+
+  it('records a scan once if a card opens and closes while it awaits the server', async () => {
+    const {server} = await renderChecklist();
+    server.items[1] = MISSING_ITEM;
+    server.latencyMs = 1_000;
+    await scanItems('2', 'unknown');
+
+    await pressButton('OK');
+    await advanceTime(5_000);
+
+    expect(server.listScannedBarcodes()).toEqual(['2', 'unknown']);
   });
 
   it('asks for a check-in of an item that is on loan', async () => {
