@@ -29,26 +29,37 @@ def evaluate_scans(
         scans = scans[:MAX_REMOTE_SCAN_COUNT]
     barcodes = collect_candidate_barcodes(scan.barcode for scan in scans)
     items = context.library_system.get_items(barcodes)
+    found_indexes = _index_found_missing_items(work_session, scans, items)
+    if found_indexes and context.library_system.is_remote:
+        scans = scans[: min(found_indexes.values()) + 1]
+    # Concurrent batches lock their items in barcode order, so they cannot deadlock.
+    cleared_items = {
+        scan_index: _clear_missing_status(context, items[barcode])
+        for barcode, scan_index in sorted(found_indexes.items())
+        if scan_index < len(scans)
+    }
     entries = []
-    for scan in scans:
-        item = find_by_barcode(items, scan.barcode)
-        needs_clearing = item is not None and _is_missing_item_found(work_session, scan, item)
-        if item and needs_clearing and (cleared_item := _clear_missing_status(context, item)):
-            items[item.barcode] = cleared_item
+    for scan_index, scan in enumerate(scans):
+        if cleared_item := cleared_items.get(scan_index):
+            items[cleared_item.barcode] = cleared_item
             entries.append(_build_entry(work_session, scan, cleared_item, ClearedStatus.MISSING))
         else:
-            entries.append(_build_entry(work_session, scan, item))
-        if needs_clearing and context.library_system.is_remote:
-            break
+            entries.append(_build_entry(work_session, scan, find_by_barcode(items, scan.barcode)))
     return entries
 
 
-def _is_missing_item_found(work_session: WorkSessionRow, scan: ScanSubmission, item: Item) -> bool:
-    return (
-        item.status is ItemStatus.MISSING
-        and work_session.kind is WorkSessionKind.SHELF_READING
-        and _get_mark(scan) is not ScanResult.MISSING
-    )
+def _index_found_missing_items(
+    work_session: WorkSessionRow, scans: list[ScanSubmission], items: dict[str, Item]
+) -> dict[str, int]:
+    """Return, by barcode, the index of the first scan that found a missing item on the shelf."""
+    scan_indexes: dict[str, int] = {}
+    if work_session.kind is not WorkSessionKind.SHELF_READING:
+        return scan_indexes
+    for scan_index, scan in enumerate(scans):
+        item = find_by_barcode(items, scan.barcode)
+        if item and _get_mark(scan) is not ScanResult.MISSING and item.status is ItemStatus.MISSING:
+            scan_indexes.setdefault(item.barcode, scan_index)
+    return scan_indexes
 
 
 def _clear_missing_status(context: StaffContext, item: Item) -> Item | None:

@@ -5,6 +5,7 @@ from stackhand.library_systems.builtin.system import BuiltinLibrarySystem
 from stackhand.schemas.items import ItemStatus
 from tests.factories import create_branch, create_hold, create_item, create_loan
 from tests.support.api_requests import build_scan, get_error, start_work_session, submit_scans
+from tests.support.concurrency import map_concurrently
 
 
 @pytest.fixture
@@ -90,7 +91,9 @@ def test_inventory_uses_the_effective_location(
     ("kind", "expected"),
     [("inventory", "wrongLocation"), ("shelfReading", "wrongLocation"), ("reshelving", None)],
 )
-def test_item_of_another_branch(session, submit_scan, institution, kind, expected):
+def test_item_of_another_branch_is_misplaced_except_in_reshelving(
+    session, submit_scan, institution, kind, expected
+):
     item = create_item(session, create_branch(session, institution))
 
     assert submit_scan(kind, item.barcode)["exceptionType"] == expected
@@ -159,3 +162,16 @@ def test_desk_scan_is_only_recorded(staff_client, branch, missing_item, kind):
     [entry] = submit_scans(staff_client, path, [build_scan(missing_item.barcode)])
 
     assert (*get_classification(entry), entry["item"]["status"]) == ("ok", None, "missing")
+
+
+def test_concurrent_batches_in_opposite_order_clear_each_item_once(session, student_client, branch):
+    barcodes = [create_item(session, branch, status=ItemStatus.MISSING).barcode for _ in range(20)]
+
+    def submit_batch(batch_barcodes):
+        path = start_work_session(student_client, branch, kind="shelfReading")
+        return submit_scans(student_client, path, list(map(build_scan, batch_barcodes)))
+
+    first_entries, second_entries = map_concurrently(submit_batch, [barcodes, barcodes[::-1]])
+
+    entries = first_entries + second_entries
+    assert sorted(entry["barcode"] for entry in entries if entry["clearedStatus"]) == barcodes
