@@ -30,10 +30,14 @@ class MailError(Exception):
         self.is_permanent = is_permanent
 
 
+class SmtpHostMissingError(ConnectionError):
+    """Retried like an outage, because the operator can add the setting."""
+
+
 def send_mail(*, sender_name: str, recipient: str, subject: str, text: str, html: str) -> None:
     """Send a multipart/alternative message; raise MailError."""
-    config = _build_connection_config()
     try:
+        config = _build_connection_config()
         _, address = validate_email(recipient)
         # Mail clients show the last alternative that they support, so the text part comes first.
         message = MessageSchema(
@@ -76,7 +80,7 @@ def _remove_line_breaks(header_value: str) -> str:
 def _build_connection_config() -> ConnectionConfig:
     settings = get_settings()
     if not (settings.smtp_host and settings.smtp_from):
-        raise RuntimeError("the worker has no SMTP_HOST setting")
+        raise SmtpHostMissingError("the worker has no SMTP_HOST setting")
     return ConnectionConfig(
         MAIL_SERVER=settings.smtp_host,
         MAIL_PORT=settings.smtp_port,

@@ -7,6 +7,7 @@ from sqlmodel import update
 from stackhand.models.receipt import ReceiptRow
 from stackhand.services import receipt_delivery
 from stackhand.services.receipt_delivery import send_due_emails
+from stackhand.settings import get_settings
 from tests.support.api_requests import get_delivery_state, request_email
 from tests.support.concurrency import map_concurrently
 from tests.support.smtp import ACCEPTED
@@ -177,3 +178,13 @@ def test_failure_log_omits_the_address(staff_client, receipt_path, smtp_server, 
 
     assert "attempt 1 failed" in caplog.text
     assert "ada@example.org" not in caplog.text
+
+
+def test_email_fails_if_the_worker_has_no_smtp_host(staff_client, receipt_path, monkeypatch):
+    request_email(staff_client, receipt_path)
+    monkeypatch.setattr(get_settings(), "smtp_host", None)
+    monkeypatch.setattr(receipt_delivery, "RETRY_PERIOD", timedelta(0))
+
+    send_due_emails()
+
+    assert get_delivery_state(staff_client, receipt_path) == "failed"
