@@ -8,6 +8,7 @@ from stackhand.schemas.check_ins import Routing
 from stackhand.schemas.holds import Hold, HoldRequest, HoldType, PullList
 from stackhand.services.context import StaffContext
 from stackhand.services.notifications import PullListChanged, send_notification
+from stackhand.text_folding import fold_text
 
 
 def get_pull_list(
@@ -40,7 +41,7 @@ def notify_pull_list_changed(context: StaffContext, branch_id: str) -> None:
 
 def _get_sort_key(hold: Hold) -> tuple[str, ...]:
     location = hold.item.effective_location
-    return (location.casefold(), location, hold.item.normalized_call_number, hold.id)
+    return (fold_text(location), location, hold.item.normalized_call_number, hold.id)
 
 
 def _build_hold_request(

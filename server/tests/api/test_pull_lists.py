@@ -64,3 +64,12 @@ def test_circulation_groups_are_sorted_by_name(session, staff_client, institutio
     groups = staff_client.get("/circulation-groups").json()
 
     assert [group["name"] for group in groups] == ["couriers", "Storage"]
+
+
+def test_location_order_ignores_accents(session, staff_client, branch, patron):
+    for location in ("Stacks", "Étage"):
+        create_hold(session, create_item(session, branch, permanent_location=location), patron)
+
+    holds = get_pull_list(staff_client, branch)
+
+    assert [hold["item"]["permanentLocation"] for hold in holds] == ["Étage", "Stacks"]
