@@ -118,7 +118,7 @@ class LibrarySystem(Protocol):
         """Return the patron's open loans of `item_barcodes`, in any order."""
 
     def place_hold(self, placement: HoldPlacement) -> Hold:
-        """Create a hold; raise DuplicateHoldError or OperationUnsupportedError."""
+        """Create a hold; raise the ConflictError subclass that names the reason for a refusal."""
 
     def cancel_hold(self, hold_id: str) -> Hold:
         """Cancel a hold; raise HoldClosedError if it is filled, or OperationUnsupportedError."""
@@ -126,7 +126,8 @@ class LibrarySystem(Protocol):
     def list_holds_to_pull(self, branch_id: str) -> list[Hold]:
         """Return, in any order, the oldest open hold of each item on the branch's shelves.
 
-        Holds that were cancelled while on this list are included until they are dismissed.
+        Cancelled holds whose item the branch must return to its shelf are included until they are
+        dismissed.
         """
 
     def get_hold_to_pull(self, hold_id: str) -> Hold:

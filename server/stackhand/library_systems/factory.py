@@ -1,4 +1,4 @@
-"""The only module that knows which library system an institution uses."""
+"""Chooses the `LibrarySystem` implementation of an institution."""
 
 from sqlmodel import Session
 

@@ -5,6 +5,8 @@ from pydantic import Field, SecretStr
 
 from stackhand.schemas.base import Identifier, Name, Schema
 
+MAX_PASSWORD_LENGTH = 1000
+
 
 class Permission(StrEnum):
     CHECK_IN = "circulation.checkin"
@@ -29,7 +31,7 @@ class Language(StrEnum):
 class SignInRequest(Schema):
     institution_id: Identifier
     username: Name
-    password: SecretStr = Field(min_length=1, max_length=1000)
+    password: SecretStr = Field(min_length=1, max_length=MAX_PASSWORD_LENGTH)
     language: Language = Language.ENGLISH
 
 

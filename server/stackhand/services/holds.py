@@ -35,4 +35,7 @@ def dismiss_cancelled_hold(context: StaffContext, hold_id: str) -> None:
 
 def _commit_change(context: StaffContext, hold: Hold) -> None:
     notify_pull_list_changed(context, hold.item.branch_id)
+    # A hold that was cancelled after its item left the shelf is listed at the pickup branch.
+    if hold.cancelled and hold.pickup_branch_id != hold.item.branch_id:
+        notify_pull_list_changed(context, hold.pickup_branch_id)
     context.session.commit()

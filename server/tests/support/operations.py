@@ -22,6 +22,7 @@ PROTECTED_OPERATION_IDS = [name for name in OPERATIONS if "security" in OPERATIO
 class ExampleRequest:
     path_parameter: object = None
     query: dict = field(default_factory=dict)
+    headers: dict = field(default_factory=dict)
     body: object = None
     files: dict | None = None
 
@@ -34,11 +35,11 @@ IMPORT_REQUEST = ExampleRequest(
 def send_request(client, operation_id, request):
     operation = OPERATIONS[operation_id]
     path = re.sub(r"\{\w+\}", quote(str(request.path_parameter), safe=""), operation["path"])
-    options = {"params": request.query, "files": request.files}
+    options = {"params": request.query, "files": request.files, "headers": request.headers}
     if request.body is not None:
         # Unlike the client's own encoder, json.dumps accepts NaN and unpaired surrogates.
         options["content"] = json.dumps(request.body)
-        options["headers"] = {"Content-Type": "application/json"}
+        options["headers"] = request.headers | {"Content-Type": "application/json"}
     return client.request(operation["method"], path, **options)
 
 
@@ -68,7 +69,11 @@ def create_example_requests(session, institution, branch, client):
         "timeZone": "UTC",
     }
     credentials = {"username": account.username, "password": factories.STAFF_PASSWORD}
-    placement = {"itemBarcode": lent_item.barcode, "pickupBranchId": str(branch.id), **borrower}
+    placement = {
+        "itemBarcode": factories.create_item(session, branch).barcode,
+        "pickupBranchId": str(branch.id),
+        **borrower,
+    }
     work_session = api_requests.build_work_session(
         branch, kind="shelfReading", state="finished", finishedAt=api_requests.STARTED_AT
     )

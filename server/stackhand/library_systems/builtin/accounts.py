@@ -9,11 +9,10 @@ from sqlmodel import Session, func, select
 from stackhand.errors import InvalidCredentialsError, InvalidRequestError, NotFoundError
 from stackhand.library_systems.base import StaffIdentity
 from stackhand.library_systems.builtin.tables import BranchRow, StaffAccountRow
-from stackhand.schemas.authentication import Permission
+from stackhand.schemas.authentication import MAX_PASSWORD_LENGTH, Permission
 from stackhand.schemas.base import MAX_NAME_LENGTH
 
 MIN_PASSWORD_LENGTH = 8
-MAX_PASSWORD_LENGTH = 1000
 
 # The Argon2id parameters that OWASP recommends: 19 MiB, 2 iterations, 1 thread.
 _PASSWORD_CONTEXT = CryptContext(

@@ -27,19 +27,19 @@ _SELECT_LOCATION = select(col(ShelvingLocationRow.name)).where(
 def list_branches(scope: InstitutionScope) -> list[Branch]:
     branches = [
         Branch(id=str(branch_id), name=name, shelving_locations=sorted(locations, key=fold_text))
-        for branch_id, name, locations in scope.execute_query(_SELECT_BRANCHES)
+        for branch_id, name, locations in scope.execute_scoped(_SELECT_BRANCHES)
     ]
     return sorted(branches, key=lambda branch: fold_text(branch.name))
 
 
 def resolve_branch_id(scope: InstitutionScope, branch_id: str) -> int:
     """Return the row id of the institution's branch; raise BranchNotFoundError."""
-    row = scope.execute_query(_SELECT_BRANCH_ID, branch_id=parse_row_id(branch_id)).first()
+    row = scope.execute_scoped(_SELECT_BRANCH_ID, branch_id=parse_row_id(branch_id)).first()
     if row is None:
         raise BranchNotFoundError(f"branch {branch_id!r} does not exist")
     return int(row.id)
 
 
 def validate_location(scope: InstitutionScope, branch_id: int, location: str) -> None:
-    if not scope.execute_query(_SELECT_LOCATION, branch_id=branch_id, location=location).first():
+    if not scope.execute_scoped(_SELECT_LOCATION, branch_id=branch_id, location=location).first():
         raise UnknownLocationError(f"branch {branch_id} has no shelving location {location!r}")

@@ -47,7 +47,7 @@ _SELECT_RECORD_ITEMS = (
 def list_catalog_records(scope: InstitutionScope, record_ids: list[UUID]) -> list[CatalogRecord]:
     """Return the records in the order of `record_ids`, omitting those without items."""
     holdings_by_record_id = defaultdict(list)
-    for holding in scope.execute_query(_SELECT_HOLDINGS, record_ids=record_ids).all():
+    for holding in scope.execute_scoped(_SELECT_HOLDINGS, record_ids=record_ids).all():
         holdings_by_record_id[holding.id].append(holding)
     return [
         _build_record(holdings_by_record_id[record_id])
@@ -62,14 +62,14 @@ def get_catalog_record(scope: InstitutionScope, record_id: str) -> CatalogRecord
         record_uuid = UUID(record_id)
     except ValueError:
         raise not_found_error from None
-    holdings = scope.execute_query(_SELECT_HOLDINGS, record_ids=[record_uuid]).all()
+    holdings = scope.execute_scoped(_SELECT_HOLDINGS, record_ids=[record_uuid]).all()
     if not holdings:
         raise not_found_error
     return CatalogRecordDetail(
         **dict(_build_record(holdings)),
         isbn=holdings[0].isbn,
         publisher=holdings[0].publisher,
-        items=parse_items(scope.execute_query(_SELECT_RECORD_ITEMS, record_id=record_uuid)),
+        items=parse_items(scope.execute_scoped(_SELECT_RECORD_ITEMS, record_id=record_uuid)),
     )
 
 

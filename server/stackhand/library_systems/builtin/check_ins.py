@@ -30,7 +30,7 @@ def check_in_item(scope: InstitutionScope, barcode: str, branch_id: str) -> Chec
     locked = lock_item(scope, barcode)
     scanned_at = datetime.now(UTC)
     if locked.borrower_id is not None:
-        scope.execute_write(_CLOSE_LOAN, returned_item_id=locked.id, returned_at=scanned_at)
+        scope.execute_statement(_CLOSE_LOAN, returned_item_id=locked.id, returned_at=scanned_at)
     route = _route_item(locked, current_branch_id)
     item = update_item(scope, locked, status=route.status)
     return CheckInResult(

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import bindparam, select, text, update
 from sqlmodel import col
 
 from stackhand.errors import ItemNotFoundError
@@ -17,6 +17,8 @@ from stackhand.library_systems.builtin.tables import HoldRow, ItemRow, LoanRow
 from stackhand.library_systems.rules import ITEM_NOT_FOUND_MESSAGE
 from stackhand.schemas.items import Item, ItemStatus
 
+# An import can hold item locks for minutes, and each waiting request occupies a pooled connection.
+_LIMIT_LOCK_WAIT = text("SET LOCAL lock_timeout = '2s'")
 _LOCK_ITEM = select(col(ItemRow.id)).where(IS_ITEM_WITH_BARCODE).with_for_update(key_share=True)
 _SELECT_CIRCULATION_STATE = (
     select(
@@ -56,11 +58,12 @@ class LockedItem:
 
 def lock_item(scope: InstitutionScope, barcode: str) -> LockedItem:
     """Lock the item until the transaction ends, and return its circulation state."""
-    item_id = scope.execute_query(_LOCK_ITEM, barcode=barcode).scalar()
+    scope.execute_statement(_LIMIT_LOCK_WAIT)
+    item_id = scope.execute_scoped(_LOCK_ITEM, barcode=barcode).scalar()
     if item_id is None:
         raise ItemNotFoundError(ITEM_NOT_FOUND_MESSAGE)
     # The locking statement's snapshot can predate the loans and holds of the previous lock holder.
-    row = scope.execute_query(_SELECT_CIRCULATION_STATE, item_id=item_id).one()
+    row = scope.execute_scoped(_SELECT_CIRCULATION_STATE, item_id=item_id).one()
     hold = OpenHold(row.hold_id, row.hold_patron_id, row.pickup_branch_id) if row.hold_id else None
     return LockedItem(item_id, Item.model_validate(row._asdict()), row.borrower_id, hold)
 
@@ -69,5 +72,5 @@ def update_item(scope: InstitutionScope, locked: LockedItem, **changes: object) 
     """Store `changes`, which are named after fields of Item, and return the changed item."""
     item = locked.item.model_copy(update=changes)
     if item != locked.item:
-        scope.execute_write(_UPDATE_ITEM, item_id=locked.id, **changes)
+        scope.execute_statement(_UPDATE_ITEM, item_id=locked.id, **changes)
     return item

@@ -62,12 +62,12 @@ def parse_items(result: CursorResult[Any]) -> list[Item]:
 
 
 def get_item(scope: InstitutionScope, barcode: str) -> Item:
-    items = parse_items(scope.execute_query(_SELECT_ITEM, barcode=barcode))
+    items = parse_items(scope.execute_scoped(_SELECT_ITEM, barcode=barcode))
     if not items:
         raise ItemNotFoundError(ITEM_NOT_FOUND_MESSAGE)
     return items[0]
 
 
 def get_items(scope: InstitutionScope, barcodes: Collection[str]) -> dict[str, Item]:
-    items = parse_items(scope.execute_query(_SELECT_ITEMS, barcodes=list(barcodes)))
+    items = parse_items(scope.execute_scoped(_SELECT_ITEMS, barcodes=list(barcodes)))
     return {item.barcode: item for item in items}

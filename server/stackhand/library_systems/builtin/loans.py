@@ -47,7 +47,7 @@ def create_loan(
 
     created_at = datetime.now(UTC)
     due_at = _compute_due_at(scope.institution, created_at)
-    scope.execute_write(
+    scope.execute_statement(
         _INSERT_LOAN,
         item_id=locked.id,
         patron_id=borrower.id,
@@ -72,7 +72,7 @@ def list_open_loans(
     scope: InstitutionScope, patron_barcode: str, item_barcodes: Collection[str]
 ) -> list[Loan]:
     patron_id = load_patron(scope, patron_barcode).id
-    rows = scope.execute_query(
+    rows = scope.execute_scoped(
         _SELECT_OPEN_LOANS, patron_id=patron_id, barcodes=list(item_barcodes)
     )
     return [

@@ -28,7 +28,7 @@ class StoredPatron(NamedTuple):
 
 
 def load_patron(scope: InstitutionScope, barcode: str) -> StoredPatron:
-    row = scope.execute_query(_SELECT_PATRON, barcode=barcode).first()
+    row = scope.execute_scoped(_SELECT_PATRON, barcode=barcode).first()
     if row is None:
         raise PatronNotFoundError("Patron barcode not found")
     patron = Patron(

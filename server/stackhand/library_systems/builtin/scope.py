@@ -24,11 +24,13 @@ class InstitutionScope:
     session: Session
     institution: InstitutionRow
 
-    def execute_query(self, statement: Executable, **parameters: object) -> CursorResult[Any]:
+    def execute_scoped(self, statement: Executable, **parameters: object) -> CursorResult[Any]:
         """Run `statement` with `INSTITUTION_ID` bound to this institution."""
-        return self.execute_write(statement, scope_institution_id=self.institution.id, **parameters)
+        return self.execute_statement(
+            statement, scope_institution_id=self.institution.id, **parameters
+        )
 
-    def execute_write(self, statement: Executable, **parameters: object) -> CursorResult[Any]:
+    def execute_statement(self, statement: Executable, **parameters: object) -> CursorResult[Any]:
         """Run `statement`. A parameter that is named after a column sets that column."""
         return self.session.connection().execute(statement, parameters)
 

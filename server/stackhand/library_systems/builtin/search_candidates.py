@@ -106,7 +106,7 @@ _REQUIRE_BITMAP_SCANS = text(
 def match_barcode(scope: InstitutionScope, request: SearchRequest) -> Candidates:
     if not request.query.isprintable():
         return Candidates([])
-    rows = scope.execute_query(
+    rows = scope.execute_scoped(
         _SELECT_BY_BARCODE, barcode=request.query, format=request.item_format
     )
     return Candidates([Match(Relevance.BARCODE, 0, record_id) for record_id in rows.scalars()])
@@ -116,7 +116,7 @@ def match_call_number_prefix(scope: InstitutionScope, request: SearchRequest) ->
     prefix = compact_call_number(request.query)
     if not prefix:
         return Candidates([])
-    rows = scope.execute_query(_SELECT_BY_CALL_NUMBER, prefix=prefix, format=request.item_format)
+    rows = scope.execute_scoped(_SELECT_BY_CALL_NUMBER, prefix=prefix, format=request.item_format)
     matches = []
     for shelf_index, (_, search_call_number, record_id) in enumerate(
         sorted(map(tuple, rows.all()))
@@ -131,7 +131,7 @@ def match_title_prefix(scope: InstitutionScope, request: SearchRequest) -> Candi
     prefix = normalize_title(request.query)
     if not prefix:
         return Candidates([])
-    rows = scope.execute_query(_SELECT_BY_TITLE, prefix=prefix, format=request.item_format)
+    rows = scope.execute_scoped(_SELECT_BY_TITLE, prefix=prefix, format=request.item_format)
     matches = []
     for record_id, title, normalized_title in rows.all():
         if normalized_title != prefix:
@@ -151,8 +151,8 @@ def match_terms(scope: InstitutionScope, request: SearchRequest) -> Candidates:
         return Candidates([])
     if request.item_format:
         terms.append(build_format_term(request.item_format))
-    scope.execute_query(_REQUIRE_BITMAP_SCANS)
-    rows = scope.execute_query(_SELECT_BY_TERMS, terms=terms).all()
+    scope.execute_statement(_REQUIRE_BITMAP_SCANS)
+    rows = scope.execute_scoped(_SELECT_BY_TERMS, terms=terms).all()
     return _truncate_matches(
         [Match(Relevance.TERMS, len(title), record_id) for record_id, title in rows]
     )

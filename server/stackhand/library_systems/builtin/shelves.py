@@ -72,8 +72,8 @@ _COUNT_LOCATION_ITEMS = union_all(
 
 def get_item_neighbors(scope: InstitutionScope, item: Item) -> ItemNeighbors:
     parameters = _build_shelf_parameters(item)
-    previous_items = parse_items(scope.execute_query(_SELECT_PREVIOUS_NEIGHBOR, **parameters))
-    next_items = parse_items(scope.execute_query(_SELECT_NEXT_NEIGHBOR, **parameters))
+    previous_items = parse_items(scope.execute_scoped(_SELECT_PREVIOUS_NEIGHBOR, **parameters))
+    next_items = parse_items(scope.execute_scoped(_SELECT_NEXT_NEIGHBOR, **parameters))
     return ItemNeighbors(
         previous=previous_items[0] if previous_items else None,
         next=next_items[0] if next_items else None,
@@ -86,7 +86,7 @@ def list_shelf_items(
     if cursor is not None:
         raise InvalidRequestError("cursor is invalid: this shelf list has one page")
     parameters = _build_shelf_parameters(start_item)
-    result = scope.execute_query(_SELECT_SHELF_ITEMS, limit=requested_count, **parameters)
+    result = scope.execute_scoped(_SELECT_SHELF_ITEMS, limit=requested_count, **parameters)
     return ItemPage(parse_items(result), next_cursor=None)
 
 
@@ -95,7 +95,7 @@ def list_location_items(
 ) -> ItemPage:
     shelf = {"branch_id": resolve_branch_id(scope, branch_id), "location": location}
     position = decode_cursor(cursor, _ShelfPosition) if cursor else _FIRST_POSITION
-    result = scope.execute_query(
+    result = scope.execute_scoped(
         _SELECT_LOCATION_ITEMS, limit=LOCATION_PAGE_SIZE + 1, **shelf, **position._asdict()
     )
     items = parse_items(result)
@@ -109,7 +109,7 @@ def list_location_items(
 
 
 def _count_location_items(scope: InstitutionScope, shelf: dict[str, object]) -> int:
-    return sum(scope.execute_query(_COUNT_LOCATION_ITEMS, **shelf).scalars())
+    return sum(scope.execute_scoped(_COUNT_LOCATION_ITEMS, **shelf).scalars())
 
 
 def _get_position(item: Item) -> _ShelfPosition:

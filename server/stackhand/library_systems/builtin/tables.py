@@ -21,7 +21,7 @@ IS_RELOCATED_ITEM = text("temporary_location <> permanent_location")
 IS_ITEM_TO_PULL = text("has_open_hold AND status = 'available'")
 IS_OPEN_LOAN = text("returned_at IS NULL")
 IS_OPEN_HOLD = text("state = 'open'")
-IS_CANCELLED_HOLD = text("state = 'cancelled'")
+IS_CANCELLED_HOLD = text("state IN ('cancelled', 'cancelledAfterTrapping')")
 
 
 class HoldState(StrEnum):
@@ -29,6 +29,8 @@ class HoldState(StrEnum):
     FILLED = "filled"
     CANCELLED = "cancelled"
     """Cancelled while on a pull list, where it stays until it is dismissed."""
+    CANCELLED_AFTER_TRAPPING = "cancelledAfterTrapping"
+    """Cancelled after a check-in sent the item to the pickup branch, whose pull list shows it."""
     DISMISSED = "dismissed"
     """Cancelled, and on no pull list."""
 

@@ -167,7 +167,9 @@ def create_circulation_tables() -> None:
             postgresql_where=sa.text("state = 'open'"),
         ),
         sa.Index(
-            "ix_hold_cancelled", "institution_id", postgresql_where=sa.text("state = 'cancelled'")
+            "ix_hold_cancelled",
+            "institution_id",
+            postgresql_where=sa.text("state IN ('cancelled', 'cancelledAfterTrapping')"),
         ),
     )
 

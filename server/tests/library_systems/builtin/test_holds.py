@@ -1,6 +1,11 @@
 import pytest
 
-from stackhand.errors import DuplicateHoldError, HoldClosedError, HoldNotFoundError
+from stackhand.errors import (
+    DuplicateHoldError,
+    HoldClosedError,
+    HoldNotFoundError,
+    ItemOnLoanToPatronError,
+)
 from stackhand.schemas.holds import HoldPlacement
 from stackhand.schemas.items import ItemStatus
 from tests.factories import create_hold, create_item, create_loan
@@ -48,6 +53,25 @@ def test_cancelling_only_hold_unmarks_the_item(system, item, hold):
 def test_duplicate_hold_is_refused(system, hold, placement):
     with pytest.raises(DuplicateHoldError):
         system.place_hold(placement)
+
+
+def test_hold_on_the_patrons_own_loan_is_refused(session, system, item, patron, placement):
+    create_loan(session, item, patron)
+
+    with pytest.raises(ItemOnLoanToPatronError):
+        system.place_hold(placement)
+
+
+@pytest.mark.parametrize("has_arrived", [False, True])
+def test_cancelled_trapped_hold_is_listed_at_pickup_branch(
+    system, branch, other_branch, item, hold, has_arrived
+):
+    system.check_in_item(item.barcode, str(other_branch.id if has_arrived else branch.id))
+
+    system.cancel_hold(hold.id)
+
+    assert list_pull_rows(system, other_branch) == [(int(hold.id), True)]
+    assert list_pull_rows(system, branch) == []
 
 
 def test_cancelled_hold_can_be_placed_again(system, hold, placement):

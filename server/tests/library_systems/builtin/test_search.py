@@ -121,5 +121,5 @@ def test_exact_title_ranks_first_in_truncated_results(session, system, branch, o
 @example("\ud800")
 @example("\ufdfa" * 1000)
 @example("'; DROP TABLE item; --")
-def test_any_text_is_a_valid_query(system, query):
-    assert system.search_catalog(query, None, None).records == []
+def test_any_text_is_a_valid_query(system, item, query):
+    assert search_titles(system, query) in ([], [item.title])
