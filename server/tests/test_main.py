@@ -1,7 +1,8 @@
 import os
 import subprocess
 
-from stackhand.api.database_sessions import MAX_OPEN_SESSIONS
+import pytest
+
 from tests.factories import create_item
 from tests.support.concurrency import TIMEOUT_SECONDS, map_concurrently
 from tests.support.processes import STACKHAND_COMMAND, find_free_port
@@ -32,9 +33,14 @@ def test_response_is_not_cacheable(staff_client):
     assert staff_client.get("/branches").headers["Cache-Control"] == "no-store"
 
 
-def test_more_concurrent_requests_than_threads_do_not_deadlock(staff_client):
-    request_count = MAX_OPEN_SESSIONS + 100
+@pytest.fixture
+def thread_count(monkeypatch):
+    """Lower the limit before the server starts. It still exceeds the connection pool's size."""
+    monkeypatch.setattr("stackhand.api.database_sessions.MAX_OPEN_SESSIONS", 20)
+    return 20
 
-    responses = map_concurrently(staff_client.get, ["/branches"] * request_count)
+
+def test_more_concurrent_requests_than_threads_do_not_deadlock(thread_count, staff_client):
+    responses = map_concurrently(staff_client.get, ["/branches"] * 3 * thread_count)
 
     assert {response.status_code for response in responses} == {200}

@@ -1,5 +1,12 @@
 """Runs `stackhand run-worker` with the database broker and a real SMTP server."""
 
+from datetime import UTC, datetime
+
+from sqlmodel import select
+
+from stackhand.database import open_session
+from stackhand.models.receipt import ReceiptEmailRow
+from stackhand.services.receipt_delivery import LEASE_DURATION
 from tests.support.api_requests import get_delivery_state, request_email
 from tests.support.concurrency import TIMEOUT_SECONDS, wait_until
 from tests.support.operations import IMPORT_REQUEST, send_request
@@ -10,13 +17,22 @@ def wait_until_sent(client, receipt_path):
     wait_until(lambda: get_delivery_state(client, receipt_path) == "sent")
 
 
+def is_retry_scheduled():
+    """Return True once a failed attempt has replaced its lease with the shorter retry delay."""
+    with open_session() as session:
+        email = session.exec(select(ReceiptEmailRow)).one()
+    return (
+        email.attempt_count > 0 and email.next_attempt_at < datetime.now(UTC) + LEASE_DURATION / 2
+    )
+
+
 def test_email_survives_an_smtp_outage_and_a_killed_worker(
     processes, staff_client, receipt_path, smtp_server
 ):
     smtp_server.stop()
     first_worker = processes.start_worker()
     request_email(staff_client, receipt_path)
-    wait_until(lambda: "attempt 1 failed" in first_worker.read_log())
+    wait_until(is_retry_scheduled)
     first_worker.kill()
     smtp_server.start()
 

@@ -24,5 +24,5 @@ def test_search_accepts_a_codabar_barcode(staff_client, item):
 
 
 @pytest.mark.parametrize("query", ["", "%", "'\"", "\x00", "図書館", "x" * 1000])
-def test_any_text_is_a_valid_query(staff_client, query):
+def test_any_text_is_a_valid_query(staff_client, item, query):
     assert search_titles(staff_client, q=query) == []

@@ -52,6 +52,8 @@ def generate_requests(operation_id, example):
                 yield replace(example, path_parameter=text)
             if parameter["in"] == "query":
                 yield replace(example, query=example.query | {parameter["name"]: text})
+            if parameter["in"] == "header":
+                yield replace(example, headers={parameter["name"]: text.encode()})
     if example.body:
         for body in generate_json_mutations(example.body, generator):
             yield replace(example, body=body)

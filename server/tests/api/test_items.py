@@ -41,7 +41,7 @@ def test_unknown_barcode_is_not_found(staff_client):
     }
 
 
-def test_neighbors_of_a_barcode_with_a_slash(session, staff_client, branch):
+def test_neighbors_route_accepts_a_barcode_with_a_slash(session, staff_client, branch):
     previous = create_item(session, branch, call_number="QA9 .A1")
     create_item(session, branch, call_number="QA76 .A1", barcode="A/1")
 

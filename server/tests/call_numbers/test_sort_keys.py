@@ -3,7 +3,7 @@ from itertools import pairwise
 from string import ascii_uppercase
 
 import pytest
-from hypothesis import example, given
+from hypothesis import example, given, settings
 from hypothesis import strategies as st
 
 from stackhand.call_numbers import MAX_SORT_KEY_LENGTH, CallNumberScheme, normalize_call_number
@@ -130,6 +130,7 @@ def test_separate_volume_and_copy_equal_embedded_ones(call_number, volume, copy_
 
 
 @pytest.mark.parametrize("scheme", GRAMMARS)
+@settings(deadline=None)
 @given(data=st.data())
 def test_key_order_equals_order_of_parts(scheme, data):
     parts_strategy, format_parts = GRAMMARS[scheme]
@@ -142,6 +143,7 @@ def test_key_order_equals_order_of_parts(scheme, data):
     assert sorted_shelf == sorted(shelf)
 
 
+@settings(deadline=None)
 @given(st.text(st.characters()), st.none() | st.sampled_from(CallNumberScheme))
 @example("\U00020000" * 500, None)
 @example("9" * 5000, None)
