@@ -36,7 +36,7 @@ ROLE_PERMISSIONS = {
         Permission.SEARCH_CATALOG,
     },
     Role.STUDENT: {Permission.INVENTORY, Permission.RESHELVING, Permission.SHELF_READING},
-    Role.CATALOGER: {Permission.EDIT_ITEM_LOCATION, Permission.SEARCH_CATALOG},
+    Role.CATALOGER: {Permission.EDIT_ITEM_LOCATION},
     Role.ADMINISTRATOR: set(Permission),
 }
 

@@ -21,7 +21,7 @@ def account(session, institution):
     [
         (["circulation"], DESK | {"catalog.search"}),
         (["student"], SHELF),
-        (["cataloger"], {"item.location.edit", "catalog.search"}),
+        (["cataloger"], {"item.location.edit"}),
         (["student", "circulation"], SHELF | DESK | {"catalog.search"}),
         (["administrator"], set(Permission)),
     ],
