@@ -78,7 +78,7 @@ class LibrarySystem(Protocol):
     def list_location_items(self, branch_id: str, location: str, cursor: str | None) -> ItemPage:
         """Return a page of the items whose permanent or temporary location is `location`.
 
-        Items are in shelf order. The first page has `total_count`.
+        Items are in shelf order. The first page has `total_count`, unless counting is slow.
         """
 
     def list_shelf_items(

@@ -78,7 +78,7 @@ class ShelfItemPage(Schema):
 
 class LocationItemPage(ShelfItemPage):
     total_count: int | None
-    """Item count of all pages; null after the first page."""
+    """Item count of all pages; null after the first page, and for a very large location."""
 
 
 class ItemNeighbors(Schema):

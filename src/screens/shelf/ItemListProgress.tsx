@@ -49,13 +49,13 @@ export function ItemListProgress({
   return (
     <Column gap="xs">
       <Text variant="caption" color="secondaryText">
-        {t('itemList.downloading')}
+        {t('itemList.downloading')} ·{' '}
         {expectedCount
-          ? ` · ${t('common.countOfTotal', {done: count, total: expectedCount})}`
-          : ''}
+          ? t('common.countOfTotal', {done: count, total: expectedCount})
+          : t('common.itemCount', {count})}
       </Text>
       <ProgressBar
-        segments={[{tone: 'info', count}]}
+        segments={expectedCount ? [{tone: 'info', count}] : []}
         totalCount={expectedCount ?? 0}
       />
     </Column>

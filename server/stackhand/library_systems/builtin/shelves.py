@@ -16,6 +16,8 @@ from stackhand.schemas.base import StorableText
 from stackhand.schemas.items import Item, ItemNeighbors, ItemStatus
 
 LOCATION_PAGE_SIZE = 1000
+# Counting takes time in proportion to the count, which only a progress bar uses.
+MAX_LOCATION_TOTAL_COUNT = 50_000
 
 
 class _ShelfPosition(NamedTuple):
@@ -61,12 +63,17 @@ _SELECT_LOCATION_ITEMS = (
     .order_by("normalized_call_number", "barcode")
     .limit(bindparam("limit"))
 )
-_COUNT_IN_BRANCH = select(func.count()).where(_IS_IN_BRANCH)
 # Three disjoint ranges of `ix_item_locations` and `ix_item_relocated_shelf_order`.
-_COUNT_LOCATION_ITEMS = union_all(
-    _COUNT_IN_BRANCH.where(_HAS_PERMANENT_LOCATION, col(ItemRow.temporary_location).is_(None)),
-    select(func.count()).where(_IS_RELOCATED_FROM_LOCATION),
-    _COUNT_IN_BRANCH.where(col(ItemRow.temporary_location) == bindparam("location")),
+_LOCATION_RANGES = (
+    and_(_HAS_PERMANENT_LOCATION, col(ItemRow.temporary_location).is_(None)),
+    _IS_RELOCATED_FROM_LOCATION,
+    col(ItemRow.temporary_location) == bindparam("location"),
+)
+_SELECT_IN_BRANCH = select(col(ItemRow.branch_id)).where(_IS_IN_BRANCH)
+_COUNT_LOCATION_ITEMS = select(func.count()).select_from(
+    union_all(*(_SELECT_IN_BRANCH.where(condition) for condition in _LOCATION_RANGES))
+    .limit(bindparam("limit"))
+    .subquery()
 )
 
 
@@ -108,8 +115,11 @@ def list_location_items(
     )
 
 
-def _count_location_items(scope: InstitutionScope, shelf: dict[str, object]) -> int:
-    return sum(scope.execute_scoped(_COUNT_LOCATION_ITEMS, **shelf).scalars())
+def _count_location_items(scope: InstitutionScope, shelf: dict[str, object]) -> int | None:
+    """Return None if the location has more than `MAX_LOCATION_TOTAL_COUNT` items."""
+    limit = MAX_LOCATION_TOTAL_COUNT + 1
+    item_count: int = scope.execute_scoped(_COUNT_LOCATION_ITEMS, limit=limit, **shelf).scalar_one()
+    return item_count if item_count < limit else None
 
 
 def _get_position(item: Item) -> _ShelfPosition:

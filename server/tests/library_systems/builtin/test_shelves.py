@@ -84,6 +84,16 @@ def test_location_lists_permanent_and_temporary_items_once(system, branch, shelv
     assert (list_call_numbers(page), page.total_count) == (["B1", "B2", "B3", "B4"], 4)
 
 
+def test_location_above_count_limit_has_no_total_count(monkeypatch, system, branch, shelve_item):
+    monkeypatch.setattr(shelves, "MAX_LOCATION_TOTAL_COUNT", 1)
+    shelve_item("B1")
+    shelve_item("B2")
+
+    page = system.list_location_items(str(branch.id), "Stacks", None)
+
+    assert page.total_count is None
+
+
 def test_location_pages_split_equal_call_numbers(monkeypatch, system, branch, shelve_item):
     monkeypatch.setattr(shelves, "LOCATION_PAGE_SIZE", 2)
     items = [shelve_item("") for _ in range(4)]
