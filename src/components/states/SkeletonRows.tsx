@@ -28,6 +28,6 @@ export function SkeletonRows(): ReactNode {
   );
 }
 
-const useStyles = makeStyles(({colors, spacing}) => ({
+const useStyles = makeStyles(({spacing}) => ({
   row: {paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
 }));
