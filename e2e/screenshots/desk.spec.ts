@@ -108,12 +108,13 @@ test('catalog search', async ({page}) => {
   await pressButton(page, 'Back');
   await searchField.fill('zzzz');
   await captureState(page, 'search-empty', 'No titles found');
-  await suspendRequests(page, '/catalog');
-  await searchField.fill('austen');
-  await captureState(page, 'search-loading', 'Loading');
   await failRequests(page, '/catalog');
   await searchField.fill('woolf');
   await captureState(page, 'search-error', 'Could not load');
   await page.context().setOffline(true);
   await captureState(page, 'search-offline', 'Search needs a connection');
+  await page.context().setOffline(false);
+  await suspendRequests(page, '/catalog');
+  await searchField.fill('austen');
+  await captureState(page, 'search-loading', 'Loading');
 });

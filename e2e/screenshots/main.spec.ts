@@ -1,5 +1,5 @@
 import {
-  getCount,
+  markNextItems,
   openTab,
   pressButton,
   startInventory,
@@ -16,14 +16,7 @@ test('home', async ({page}) => {
     page,
     getSampleBarcode('ShelfReadingStart', 'Literature'),
   );
-  for (let markCount = 1; markCount <= 20; markCount += 1) {
-    await page
-      .getByText(/^Next · /)
-      .locator('../..')
-      .getByRole('radio', {name: /^Present/})
-      .click();
-    await getCount(page, `Present: ${markCount}`).waitFor();
-  }
+  await markNextItems(page, 20);
   await pressButton(page, 'Back');
   await captureState(page, 'home', 'All synced');
   await pressButton(page, /^Change branch/);

@@ -1,4 +1,6 @@
 import {
+  getText,
+  markNextItems,
   pressButton,
   selectOption,
   startShelfReading,
@@ -89,7 +91,10 @@ test('shelf reading', async ({page}) => {
     .nth(2)
     .click();
   await captureState(page, 'shelf-reading', 'Missing: 1');
+  await markNextItems(page, 36);
   await pressButton(page, 'Finish');
+  await getText(page, 'Shelf Reading Report').waitFor();
+  await getText(page, /^Provisional/).waitFor({state: 'hidden'});
   await captureState(page, 'report', 'Not checked');
 });
 

@@ -100,3 +100,19 @@ export async function startShelfReading(
   await pressButton(page, 'Load list');
   await expect(getCount(page, 'Present: 0')).toBeVisible();
 }
+
+/** Marks the checklist's next item as present, `itemCount` times. */
+export async function markNextItems(
+  page: Page,
+  itemCount: number,
+): Promise<void> {
+  const presentCount = page.getByRole('group', {name: /^Present: /});
+  for (let itemIndex = 0; itemIndex < itemCount; itemIndex += 1) {
+    const previousText = await presentCount.textContent();
+    await getText(page, /^Next · /)
+      .locator('../..')
+      .getByRole('radio', {name: /^Present/})
+      .click();
+    await expect(presentCount).not.toHaveText(previousText ?? '');
+  }
+}
