@@ -53,13 +53,14 @@ export function Notice({
   children,
 }: PropsWithChildren<NoticeProps>): ReactNode {
   const {t} = useTranslation();
-  const isTextLarge = useIsTextLarge();
+  // Two links beside the text would leave too little width for a barcode.
+  const areLinksBelowText = useIsTextLarge() || Boolean(action && children);
   const backgroundColor = useTheme().theme.colors.tones[tone].surface;
   useAnnouncement(tone === 'info' || tone === 'neutral' ? undefined : message);
   return (
     <View style={[styles.row, styles.notice, {backgroundColor}]}>
       <Icon name={icon} size={20} color={tone} />
-      <View style={[styles.content, !isTextLarge && styles.row]}>
+      <View style={[styles.content, !areLinksBelowText && styles.row]}>
         <View accessible style={styles.text}>
           <Text variant="label" color={tone}>
             {message}
@@ -68,7 +69,7 @@ export function Notice({
             <Text
               variant="caption"
               color={tone}
-              numberOfLines={isTextLarge ? undefined : 3}>
+              numberOfLines={areLinksBelowText ? undefined : 3}>
               {detail}
             </Text>
           ) : null}
