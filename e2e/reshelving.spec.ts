@@ -12,7 +12,7 @@ import {
 } from './support/actions';
 import {buildItems} from './support/builders';
 import {expect, test} from './support/fixtures';
-import {runServerCommand} from './support/library';
+import {type Library, runServerCommand} from './support/library';
 import {
   dropNextResponse,
   failRequests,
@@ -54,14 +54,17 @@ test('acceptance 11: five offline scans become five in-house uses', async ({
 });
 
 test.describe('the server has each scan once and in order', () => {
-  test('after a restart while offline', async ({
-    page,
-    context,
-    createLibrary,
-    createApiClient,
-  }) => {
-    const library = await createLibrary({items: buildItems(5)});
+  let library: Library;
+  let listServerBarcodes: () => Promise<string[]>;
+
+  test.beforeEach(async ({page, createLibrary, createApiClient}) => {
+    library = await createLibrary({items: buildItems(5)});
+    listServerBarcodes = async () =>
+      listLatestScanBarcodes(await createApiClient(library));
     await signIn(page, library);
+  });
+
+  test('after a restart while offline', async ({page, context}) => {
     await context.setOffline(true);
     await reshelveItems(page);
 
@@ -70,32 +73,20 @@ test.describe('the server has each scan once and in order', () => {
     await context.setOffline(false);
     await waitForSync(page);
 
-    expect(
-      await listLatestScanBarcodes(await createApiClient(library)),
-    ).toEqual(BARCODES);
+    expect(await listServerBarcodes()).toEqual(BARCODES);
   });
 
-  test('after a response was lost', async ({
-    page,
-    createLibrary,
-    createApiClient,
-  }) => {
-    const library = await createLibrary({items: buildItems(5)});
-    await signIn(page, library);
+  test('after a response was lost', async ({page}) => {
     await dropNextResponse(page, SCANS_PATH);
 
     await reshelveItems(page);
     await pressButton(page, 'Back');
     await waitForSync(page);
 
-    expect(
-      await listLatestScanBarcodes(await createApiClient(library)),
-    ).toEqual(BARCODES);
+    expect(await listServerBarcodes()).toEqual(BARCODES);
   });
 
-  test('after HTTP 503', async ({page, createLibrary, createApiClient}) => {
-    const library = await createLibrary({items: buildItems(5)});
-    await signIn(page, library);
+  test('after HTTP 503', async ({page}) => {
     await failRequests(page, SCANS_PATH);
     await reshelveItems(page);
 
@@ -103,19 +94,13 @@ test.describe('the server has each scan once and in order', () => {
     await pressButton(page, 'Back');
     await waitForSync(page);
 
-    expect(
-      await listLatestScanBarcodes(await createApiClient(library)),
-    ).toEqual(BARCODES);
+    expect(await listServerBarcodes()).toEqual(BARCODES);
   });
 
   test('after the staff session ended while offline', async ({
     page,
     context,
-    createLibrary,
-    createApiClient,
   }) => {
-    const library = await createLibrary({items: buildItems(5)});
-    await signIn(page, library);
     await context.setOffline(true);
     await reshelveItems(page);
     runServerCommand('deactivate-institution', library.id);
@@ -125,9 +110,7 @@ test.describe('the server has each scan once and in order', () => {
     await submitCredentials(page, library.staff[0]);
     await waitForSync(page);
 
-    expect(
-      await listLatestScanBarcodes(await createApiClient(library)),
-    ).toEqual(BARCODES);
+    expect(await listServerBarcodes()).toEqual(BARCODES);
   });
 });
 
